@@ -1,0 +1,3 @@
+<!doctype html><title>Staff console</title>
+<div id="root"></div>
+<script type="module" src="/src/main.tsx"></script>

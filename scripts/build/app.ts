@@ -1,0 +1,11 @@
+import { resolve } from 'node:path';
+import { expo } from './expo';
+import { precompress } from './files';
+import { addOfflineStart } from './offline';
+
+/** The phone app's web build. */
+export async function buildApp(output: string): Promise<void> {
+  await expo(['export', '--platform', 'web', '--output-dir', resolve(output)]);
+  await addOfflineStart(output);
+  await precompress(output);
+}

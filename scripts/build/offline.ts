@@ -1,0 +1,1 @@
+export async function addOfflineStart(_output: string): Promise<void> {}
