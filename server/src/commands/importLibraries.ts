@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const importLibrariesCommand = new Command('libraries');

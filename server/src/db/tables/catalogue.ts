@@ -1,0 +1,52 @@
+import type { Format, Medium } from '@library/domain/formats';
+import type { Holding } from '@library/domain/schemas/title';
+import type { Generated } from 'kysely';
+
+/** `unavailable` is a copy that an import reported as out, missing or not for loan, with no loan of ours behind it. */
+export type CopyState = 'on_shelf' | 'on_loan' | 'in_transit' | 'set_aside' | 'unavailable' | 'withdrawn';
+
+export interface CatalogueTables {
+  titles: {
+    id: Generated<string>;
+    workId: Generated<string>;
+    /** Always 13 digits. */
+    isbn: string | null;
+    /** Searchable, but never used to merge or prefill. */
+    otherIsbns: Generated<string[]>;
+    title: string;
+    subtitle: Generated<string>;
+    volume: Generated<string>;
+    edition: Generated<string>;
+    /** The first author, as members see the name. */
+    author: Generated<string>;
+    contributors: Generated<string[]>;
+    originalTitle: Generated<string>;
+    originalAuthor: Generated<string>;
+    publisher: Generated<string>;
+    year: number | null;
+    language: Generated<string>;
+    series: Generated<string>;
+    subjects: Generated<string[]>;
+    category: Generated<string>;
+    format: Format;
+    medium: Generated<Medium>;
+    description: Generated<string>;
+    coverKey: string | null;
+    addedAt: Generated<Date>;
+    /** Loans that an import reported. They count toward popularity for 30 days from `importedLoansAt`. */
+    importedLoans: Generated<number>;
+    importedLoansAt: Date | null;
+    withdrawn: Generated<boolean>;
+  };
+  copies: {
+    id: Generated<string>;
+    titleId: string;
+    /** The library that owns the copy. */
+    libraryId: string;
+    callNumber: Generated<string>;
+    barcode: Generated<string>;
+    state: Generated<CopyState>;
+  };
+  /** A view over `copies`. */
+  holdings: Holding;
+}

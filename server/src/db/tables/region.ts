@@ -1,0 +1,7 @@
+export interface RegionTables {
+  region: {
+    name: string;
+    /** Null until staff choose one; the `TIME_ZONE` setting applies meanwhile. */
+    timeZone: string | null;
+  };
+}

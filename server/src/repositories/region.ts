@@ -1,0 +1,6 @@
+import type { Selectable } from 'kysely';
+import type { Db, Tables } from '../db/tables';
+
+export function readRegion(db: Db): Promise<Selectable<Tables['region']>> {
+  return db.selectFrom('region').selectAll().executeTakeFirstOrThrow();
+}
