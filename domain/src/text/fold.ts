@@ -1,6 +1,5 @@
 /** Accents, Hebrew and Arabic vowel points and invisible joiners. Marks that spell a word (Indic, kana) stay. */
-const OPTIONAL_MARKS =
-  /(?=[\p{Mn}\p{Cf}\u0640])[\u00ad\u0300-\u036f\u0591-\u05c7\u0610-\u0670\u1ab0-\u1aff\u1dc0-\u1dff\u200c-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe2f\ufeff]/gu;
+const OPTIONAL_MARKS = /(?=\p{Mn})[\u02ff-\u06ff\u1aaf-\u1dff\ufdff-\ufe2f]|\p{Cf}|\u0640/gu;
 /** Typed and typeset apostrophes, and the primes and half rings of romanised Russian and Arabic. */
 const APOSTROPHES = /[`\u00b4\u2018\u2019\u201b\u2032\u02b9-\u02bf]/g;
 /** Symbols that Unicode would spell out as letters. */
