@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-/** A search as its link spells it: the parameters of `GET /search`, several values of one joined by commas. */
+/** A search as its link spells it: the parameters of `GET /search`, several values of one joined by `|`. */
 export type SearchParams = Partial<
   Record<'q' | 'library' | 'format' | 'category' | 'language' | 'year' | 'available' | 'sort', string>
 >;
