@@ -27,10 +27,18 @@ create table titles (
   added_at timestamptz not null default now(),
   imported_loans integer not null default 0,
   imported_loans_at timestamptz,
-  withdrawn boolean not null default false
+  withdrawn boolean not null default false,
+  work_key text,
+  work_fixed boolean not null default false,
+  control_number text,
+  edited_fields text[] not null default '{}',
+  former_key text
 );
 create index titles_work on titles (work_id);
 create index titles_isbn on titles (isbn) where isbn is not null;
+create index titles_work_key on titles (work_key);
+create index titles_control_number on titles (control_number) where control_number is not null;
+create index titles_former_key on titles (former_key) where former_key is not null;
 
 create sequence barcodes;
 
@@ -41,7 +49,8 @@ create table copies (
   call_number text not null default '',
   barcode text not null unique default ('PL' || lpad(nextval('barcodes')::text, 10, '0')),
   state text not null default 'on_shelf'
-    check (state in ('on_shelf', 'on_loan', 'in_transit', 'set_aside', 'unavailable', 'withdrawn'))
+    check (state in ('on_shelf', 'on_loan', 'in_transit', 'set_aside', 'unavailable', 'withdrawn')),
+  reported text
 );
 create index copies_title on copies (title_id);
 

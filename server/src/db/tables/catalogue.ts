@@ -37,6 +37,16 @@ export interface CatalogueTables {
     importedLoans: Generated<number>;
     importedLoansAt: Date | null;
     withdrawn: Generated<boolean>;
+    /** What the titles of one work share; see `workSignature`. */
+    workKey: string | null;
+    /** Staff chose the work, so nothing regroups the title. */
+    workFixed: Generated<boolean>;
+    /** The record's number in the system that exported it. */
+    controlNumber: string | null;
+    /** Fields that staff changed, which imports leave alone. */
+    editedFields: Generated<string[]>;
+    /** The work key before staff first changed it, by which imports still know the title. */
+    formerKey: string | null;
   };
   copies: {
     id: Generated<string>;
@@ -46,6 +56,8 @@ export interface CatalogueTables {
     callNumber: Generated<string>;
     barcode: Generated<string>;
     state: Generated<CopyState>;
+    /** What an import last said of the copy. Saying the same again changes nothing. */
+    reported: string | null;
   };
   /** A view over `copies`. */
   holdings: Holding;
