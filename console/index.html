@@ -1,3 +1,13 @@
-<!doctype html><title>Staff console</title>
-<div id="root"></div>
-<script type="module" src="/src/main.tsx"></script>
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="/src/icon.svg" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <noscript>The staff console needs JavaScript.</noscript>
+    <script type="module" src="/src/main.tsx"></script>
+  </body>
+</html>

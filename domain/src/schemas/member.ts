@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, PASSWORD_RULE } from '../passwords';
 import { idSchema, instantSchema } from './common';
 
 export const memberSchema = z
@@ -15,9 +16,18 @@ export const memberSchema = z
   .meta({ id: 'Member' });
 export type Member = z.infer<typeof memberSchema>;
 
+export const passwordSchema = z
+  .string()
+  .min(1, 'A password is required.')
+  .max(MAX_PASSWORD_LENGTH, `A password has at most ${MAX_PASSWORD_LENGTH} characters.`);
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH, PASSWORD_RULE).pipe(passwordSchema);
+
+export const passwordChangeSchema = z.object({ password: passwordSchema, newPassword: newPasswordSchema });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
 export const credentialsSchema = z.object({
   memberNo: z.string().trim().min(1).max(64),
-  password: z.string().min(1).max(256),
+  password: passwordSchema,
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 

@@ -3,10 +3,13 @@ import { bearerToken } from '../../http/access';
 import type { Routes } from '../../http/types';
 import { endMemberSession } from '../../services/accounts/sessions';
 import { signInMember, toMember } from '../../services/accounts/signIn';
+import { staffSessionRoutes } from './staffSession';
 
 const tags = ['Accounts'];
 
 export const accountRoutes: Routes = async (app, { region }) => {
+  await app.register(staffSessionRoutes, { region });
+
   app.post(
     '/auth/login',
     {

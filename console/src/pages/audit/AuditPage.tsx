@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Page } from '../../components/kit/Page';
+
+export default function AuditPage(): ReactElement {
+  return <Page title="Audit" />;
+}
