@@ -10,8 +10,11 @@ export const loanSchema = z
     title: titleBriefSchema,
     kind: z.enum(['print', 'eresource']),
     libraryId: idSchema.nullable(),
+    libraryName: z.string().nullable(),
     loanedAt: instantSchema,
     dueAt: instantSchema,
+    /** The day of `dueAt` in the library's time zone. */
+    dueDate: z.iso.date(),
     returnedAt: instantSchema.nullable(),
     state: z.enum(['active', 'overdue', 'returned', 'expired']),
     /** What `GET /eresources/:titleId/file` gives while an e-loan is active; null for every other loan. */

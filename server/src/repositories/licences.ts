@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../db/tables';
 
 /** Counts for the `eresources` row that a query calls `e`. They follow from the records and `now`, never from a timer. */
 export interface LicenceCounts {
@@ -14,4 +15,19 @@ export function licenceCounts(now: Date): LicenceCounts {
     where r.title_id = e.title_id and r.state in ('waiting', 'ready')
       and case r.state when 'ready' then r.ready_until > ${now} else m.status = 'active' end)`;
   return { activeLoans, free: sql<number>`greatest(0, e.licences - ${activeLoans} - ${claims})` };
+}
+
+export interface LicenceStock {
+  licences: number;
+  activeLoans: number;
+  free: number;
+}
+
+export function findLicenceStock(db: Db, titleId: string, now: Date): Promise<LicenceStock | undefined> {
+  const { activeLoans, free } = licenceCounts(now);
+  return db
+    .selectFrom('eresources as e')
+    .select(['licences', activeLoans.as('activeLoans'), free.as('free')])
+    .where('titleId', '=', titleId)
+    .executeTakeFirst();
 }

@@ -1,3 +1,4 @@
+import type { RequestState } from '@library/domain/requests';
 import type { Generated } from 'kysely';
 
 export interface LendingTables {
@@ -20,10 +21,29 @@ export interface LendingTables {
     titleId: string;
     /** Null for a hold on an e-resource. */
     pickupLibraryId: string | null;
-    /** The copy on its way or set aside. */
+    /** The copy on its way or set aside; null once the reservation has ended. */
     copyId: string | null;
     createdAt: Date;
     state: 'waiting' | 'ready' | 'fulfilled' | 'cancelled' | 'lapsed';
     readyUntil: Date | null;
+    endedAt: Date | null;
+  };
+  /** Copies still on a hold shelf for a reservation that lapsed or was cancelled, until staff scan them. */
+  copiesToClear: { copyId: string; libraryId: string; since: Date };
+  cardTokens: { tokenDigest: string; memberId: string; expiresAt: Date };
+  purchaseRequests: {
+    id: Generated<string>;
+    memberId: string;
+    /** The member's home library when they asked. Its librarians decide. */
+    libraryId: string | null;
+    title: string;
+    author: string;
+    publisher: string;
+    isbn: string | null;
+    year: number | null;
+    note: string;
+    createdAt: Date;
+    state: Generated<RequestState>;
+    staffNote: string | null;
   };
 }

@@ -1,0 +1,32 @@
+import { randomInt } from 'node:crypto';
+import { conflict, Refusal } from '@library/domain/errors';
+import { CARD_TOKEN_SECONDS } from '@library/domain/limits';
+import type { CardToken } from '@library/domain/schemas/card';
+import { findCardMember, insertCardToken } from '../../repositories/lending/cardTokens';
+import { findMemberByNumber, type MemberRow } from '../../repositories/members';
+import { tokenDigest } from '../../system/secrets';
+import type { Region } from '../region';
+
+// 66 random bits. Code 128 packs digits in pairs, so the barcode is 145 bars' widths: two pixels each on a phone.
+const TOKEN_DIGITS = 20;
+const TOKEN_SHAPE = new RegExp(`^\\d{${TOKEN_DIGITS}}$`);
+
+/** A new token. Earlier ones stay good for the rest of their own minute, so one being scanned is not cut short. */
+export async function issueCardToken({ db, now }: Region, memberId: string): Promise<CardToken> {
+  const cardToken = Array.from({ length: TOKEN_DIGITS }, () => randomInt(10)).join('');
+  const expiresAt = new Date(now().getTime() + CARD_TOKEN_SECONDS * 1000);
+  await insertCardToken(db, { tokenDigest: tokenDigest(cardToken), memberId, expiresAt });
+  return { cardToken, cardTokenExpiresAt: expiresAt.toISOString() };
+}
+
+/** The member behind a scanned mobile card or a typed member number. */
+export async function memberOfCode({ db, now }: Region, code: string): Promise<MemberRow> {
+  const member = (await findCardMember(db, tokenDigest(code), now())) ?? (await findMemberByNumber(db, code));
+  if (member) return member;
+  if (!TOKEN_SHAPE.test(code)) throw new Refusal('not_found', 'unknown_member', `No member has the number ${code}.`);
+  throw conflict(
+    'card_expired',
+    `This card code has expired: each lasts ${CARD_TOKEN_SECONDS} seconds, so a screenshot will not do. ` +
+      'Ask the member to open the card in the app again.',
+  );
+}
