@@ -3,6 +3,8 @@ import { hasIsbnLength } from './isbn';
 export const REQUEST_STATES = ['submitted', 'reviewing', 'accepted', 'rejected', 'arrived'] as const;
 export type RequestState = (typeof REQUEST_STATES)[number];
 
+export const OPEN_REQUEST_STATES: readonly RequestState[] = ['submitted', 'reviewing', 'accepted'];
+
 export const REQUEST_STATE_NAMES: Record<RequestState, string> = {
   submitted: 'Submitted',
   reviewing: 'Reviewing',

@@ -38,7 +38,12 @@ export function findLoanOfCopy(db: Db, copyId: string): Promise<LoanDetails | un
 
 /** Soonest due first. */
 export function listCurrentLoans(db: Db, memberId: string, now: Date): Promise<LoanDetails[]> {
-  return detailed(db).where('l.memberId', '=', memberId).where(isCurrent(now)).orderBy('l.dueAt').orderBy('l.id').execute();
+  return detailed(db)
+    .where('l.memberId', '=', memberId)
+    .where(isCurrent(now))
+    .orderBy('l.dueAt')
+    .orderBy('l.id')
+    .execute();
 }
 
 export function listEveryLoan(db: Db, memberId: string): Promise<LoanDetails[]> {

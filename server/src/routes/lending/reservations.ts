@@ -24,7 +24,10 @@ export const reservationRoutes: Routes = async (app, { region }) => {
 
   app.delete(
     '/reservations/:id',
-    { config, schema: { tags, summary: 'Cancel a reservation', params: idParams, response: { 200: reservationSchema } } },
+    {
+      config,
+      schema: { tags, summary: 'Cancel a reservation', params: idParams, response: { 200: reservationSchema } },
+    },
     ({ member, params }) => cancelReservation(region, member.id, params.id),
   );
 

@@ -35,7 +35,10 @@ export function borrow(outer: Region, memberId: string, titleId: string): Promis
     }
     if (reservation) await endReservation(region, reservation, 'fulfilled');
     const dueAt = new Date(loanedAt.getTime() + E_LOAN_DAYS * DAY_MS);
-    return readLoan(region, await loans.insertLoan(region.db, { memberId, titleId, kind: 'eresource', loanedAt, dueAt }));
+    return readLoan(
+      region,
+      await loans.insertLoan(region.db, { memberId, titleId, kind: 'eresource', loanedAt, dueAt }),
+    );
   });
 }
 

@@ -16,7 +16,12 @@ export const WAITING = { state: 'waiting', readyUntil: null } as const;
  * Gives a copy to `claim`, else to the next in line, else back to its own library. `at` is the library where the copy
  * is, or null while it travels.
  */
-export async function routeCopy(region: Region, copy: CopyRow, at: string | null, claim?: ReservationRow): Promise<void> {
+export async function routeCopy(
+  region: Region,
+  copy: CopyRow,
+  at: string | null,
+  claim?: ReservationRow,
+): Promise<void> {
   const { db } = region;
   const reservation = claim ?? (await listNextInLine(db, copy.titleId, 1)).at(0);
   if (!reservation) return setCopyState(db, copy.id, at === copy.libraryId ? 'on_shelf' : 'in_transit');

@@ -73,13 +73,12 @@ export function cancelReservation(outer: Region, memberId: string, id: string): 
   });
 }
 
-/** The member's open reservations, followed by those that ended in the last `endedDays`. */
+/** The member's open reservations, followed by those that ended after `endedSince`. */
 export async function ownReservations(
   region: Region,
   memberId: string,
-  endedDays = ENDED_SHOWN_DAYS,
+  endedSince = new Date(region.now().getTime() - ENDED_SHOWN_DAYS * DAY_MS),
 ): Promise<Reservation[]> {
   await catchUpMember(region, memberId);
-  const endedSince = new Date(region.now().getTime() - endedDays * DAY_MS);
   return (await listReservations(region.db, memberId, endedSince)).map(toReservation);
 }

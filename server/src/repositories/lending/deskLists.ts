@@ -1,0 +1,61 @@
+import { PAGE_SIZE } from '@library/domain/limits';
+import type { DeskList, DeskTask } from '@library/domain/schemas/desk';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/tables';
+import { atLibraries, type LibraryScope } from './places';
+
+/** Each list as rows of `task_id`, `copy_id`, `reserved_for` and `at`, with the `rank` that it is read in. */
+const TASKS: Record<DeskList, (scope: LibraryScope) => RawBuilder<unknown>> = {
+  // A library's first shelf copy of a title pairs with the first in line, its second with the second, and so on.
+  'to-fetch': (scope) => sql`
+    with line as (
+      select r.id, r.title_id, r.pickup_library_id, r.created_at,
+        row_number() over (partition by r.title_id order by r.id) as place
+      from reservations r
+      where r.state = 'waiting' and r.copy_id is null and r.pickup_library_id is not null
+        and r.member_id not in (select id from members where status = 'suspended')
+    ), shelf as (
+      select id, title_id, call_number, row_number() over (partition by title_id, library_id order by id) as place
+      from copies
+      where title_id = any(array(select title_id from line where place = 1))
+        and state = 'on_shelf' and ${atLibraries('library_id', scope)}
+    )
+    select line.id as task_id, shelf.id as copy_id, b.name as reserved_for, line.created_at as at,
+      shelf.call_number as rank
+    from line join shelf using (title_id, place) join libraries b on b.id = line.pickup_library_id`,
+  ready: (scope) => sql`
+    select r.id as task_id, r.copy_id, m.name as reserved_for, r.ready_until as at, m.name as rank
+    from reservations r join members m on m.id = r.member_id
+    where r.state = 'ready' and r.copy_id is not null and ${atLibraries('r.pickup_library_id', scope)}`,
+  'to-clear': (scope) => sql`
+    select copy_id as task_id, copy_id, null::text as reserved_for, since as at, since as rank
+    from copies_to_clear where ${atLibraries('library_id', scope)}`,
+};
+
+export async function countTasks(db: Db, list: DeskList, scope: LibraryScope): Promise<number> {
+  const counted = sql<{
+    total: number;
+  }>`select count(distinct task_id)::int as total from (${TASKS[list](scope)}) task`;
+  return (await counted.execute(db)).rows[0]!.total;
+}
+
+export type TaskRow = Omit<DeskTask, 'at'> & { at: Date };
+
+export async function pageTasks(db: Db, list: DeskList, libraryId: string, page: number): Promise<TaskRow[]> {
+  const { rows } = await sql<TaskRow>`
+    select c.barcode, t.title, t.author, c.call_number, task.reserved_for, task.at
+    from (select * from (${TASKS[list]([libraryId])}) every_task
+      order by rank, task_id limit ${PAGE_SIZE} offset ${(page - 1) * PAGE_SIZE}) task
+    join copies c on c.id = task.copy_id join titles t on t.id = c.title_id
+    order by rank, task_id`.execute(db);
+  return rows;
+}
+
+export async function countOverdue(db: Db, scope: LibraryScope, now: Date): Promise<number> {
+  const counted = db
+    .selectFrom('loans')
+    .select(sql<number>`count(*)::int`.as('total'))
+    .where(sql<boolean>`returned_at is null and kind = 'print' and due_at < ${now}`)
+    .where(atLibraries('library_id', scope));
+  return (await counted.executeTakeFirstOrThrow()).total;
+}
