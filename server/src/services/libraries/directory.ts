@@ -43,7 +43,7 @@ export function keepDirectory(region: Region): () => Promise<Directory> {
     return directory;
   }
 
-  return async function current() {
+  return async function current(): Promise<Directory> {
     const [revision, { timeZone }] = await Promise.all([readRevision(region.db), describeRegion(region)]);
     const key = `${revision} ${timeZone}`;
     const candidate = kept;
