@@ -1,6 +1,46 @@
 import { z } from 'zod';
 import { FORMATS, MEDIUMS } from '../formats';
-import { idSchema, pageOf } from './common';
+import { SORTS } from '../sorts';
+import { idSchema, pageOf, pageQuery } from './common';
+
+export const MAX_QUERY_LENGTH = 300;
+const MAX_FILTER_VALUES = 200;
+
+/** A filter's values, given by repeating the parameter or, where none can hold a comma, with commas between. */
+function several<Value extends z.ZodType>(value: Value, separator?: ','): z.ZodType<z.output<Value>[]> {
+  const listed = (given: unknown): string[] =>
+    [given]
+      .flat()
+      .flatMap((text) => (separator ? String(text).split(separator) : String(text)))
+      .map((text) => text.trim())
+      .filter(Boolean);
+  return z.preprocess(listed, z.array(value).max(MAX_FILTER_VALUES)).default(() => []);
+}
+
+/** A form sends a field that was left alone as empty text. */
+const blankAsAbsent = (given: unknown): unknown => (given === '' ? undefined : given);
+
+const yearRange = z
+  .string()
+  .regex(/^\d{1,4}(-\d{1,4})?$/, 'must be a year such as 1999, or a range such as 1990-1999')
+  .transform((range): [from: number, to: number] => {
+    const years = range.split('-').map(Number);
+    return [Math.min(...years), Math.max(...years)];
+  });
+
+export const searchQuerySchema = z.object({
+  q: z.string().max(MAX_QUERY_LENGTH, `may be at most ${MAX_QUERY_LENGTH} characters long`).default(''),
+  library: several(idSchema, ','),
+  format: several(z.enum(FORMATS), ','),
+  category: several(z.string().max(MAX_QUERY_LENGTH)),
+  language: several(z.string().max(MAX_QUERY_LENGTH), ','),
+  year: several(yearRange, ','),
+  available: z.preprocess(blankAsAbsent, z.stringbool().default(false)),
+  sort: z.preprocess(blankAsAbsent, z.enum(SORTS).default('relevance')),
+  page: z.preprocess(blankAsAbsent, pageQuery.shape.page),
+});
+export type SearchQuery = z.infer<typeof searchQuerySchema>;
+export type SearchFilters = Omit<SearchQuery, 'q' | 'sort' | 'page'>;
 
 export const searchItemSchema = z
   .object({
@@ -26,6 +66,15 @@ export const searchItemSchema = z
   })
   .meta({ id: 'SearchItem' });
 export type SearchItem = z.infer<typeof searchItemSchema>;
+
+/** An item of a top list. `id` and `format` are of its most borrowed format; the date and loans are the whole work's. */
+export const listedItemSchema = searchItemSchema.extend({
+  id: idSchema,
+  format: z.enum(FORMATS),
+  addedAt: z.iso.date(),
+  loanCount30d: z.number(),
+});
+export type ListedItem = z.infer<typeof listedItemSchema>;
 
 /** Each value's number of works, given the query and the other filters. */
 const facetSchema = z.array(z.object({ value: z.string(), count: z.number() }));

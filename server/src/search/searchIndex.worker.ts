@@ -1,0 +1,16 @@
+import { parentPort } from 'node:worker_threads';
+import type { TitleRowsJson } from '../repositories/searchRows';
+import { IndexBuilder } from './builder';
+
+function buffersIn(part: unknown): ArrayBuffer[] {
+  if (ArrayBuffer.isView(part)) return [part.buffer as ArrayBuffer];
+  return typeof part === 'object' && part ? Object.values(part).flatMap(buffersIn) : [];
+}
+
+const builder = new IndexBuilder();
+
+/** Answers each message in turn: rows with null, and the closing null with the index. */
+parentPort!.on('message', (rows: TitleRowsJson | null) => {
+  const data = rows === null ? builder.finish() : (builder.add(rows), null);
+  parentPort!.postMessage(data, buffersIn(data));
+});
