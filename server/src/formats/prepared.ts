@@ -23,3 +23,5 @@ export interface Prepared<Manifest> extends WrittenZip {
   /** What was wrong with the file, or left out of it, without stopping its use. */
   warnings: string[];
 }
+
+export const oneLine = (text: string): string => text.replace(/[\p{Cc} ]+/gu, ' ').trim();

@@ -1,14 +1,14 @@
 import { toIsbn13 } from '@library/domain/isbn';
 import type { Element } from 'domhandler';
 import { textContent } from 'domutils';
-import type { MediaDetails } from '../prepared';
-import { elementsNamed, lineOf, localName, oneLine, parseMarkup } from './source';
+import { oneLine, type MediaDetails } from '../prepared';
+import { elementsNamed, lineOf, localName, parseMarkup } from './source';
 
 /** Roles that say who made the file, not the book. */
 const PRODUCTION_ROLES = ['bkp', 'mrk', 'pfr', 'trc', 'tyg', 'pbl', 'art', 'cov'];
 
 /** Descriptions are often HTML, escaped or not. */
-export function plainParagraphs(description: string): string {
+function plainParagraphs(description: string): string {
   const broken = description.replace(/\s*(<\/(p|div|li|h\d)>|<br[^>]{0,20}>|\n[ \t]*\n)/gi, '\u2029');
   return textContent(parseMarkup(broken, 'the description')).split('\u2029').map(oneLine).filter(Boolean).join('\n\n');
 }

@@ -1,7 +1,6 @@
 import type { FixedLayout } from '@library/domain/book';
 import { isTag, type AnyNode, type Document, type Element } from 'domhandler';
 import { findAll } from 'domutils';
-import sharp from 'sharp';
 import { markCfis } from './cfi';
 import { flowOf, flowRules, type Flow, type FlowRule } from './flow';
 import type { EpubPackage, SpineItem } from './packageDocument';
@@ -84,6 +83,7 @@ export class DocumentReader {
 
   private async picturePage({ path, linear, spread }: SpineItem): Promise<BookDocument> {
     const src = this.resources.fileAt(path)!;
+    const { default: sharp } = await import('sharp');
     const measured = await sharp(this.resources.bytesOf(src))
       .metadata()
       .catch(() => undefined);

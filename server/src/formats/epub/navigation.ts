@@ -1,8 +1,9 @@
 import { isTag, type AnyNode, type Element } from 'domhandler';
 import { findOne } from 'domutils';
+import { oneLine } from '../prepared';
 import { asPlainReference } from './cfi';
 import type { EpubPackage } from './packageDocument';
-import { childrenNamed, elementsNamed, firstNamed, lineOf, localName, oneLine, words } from './source';
+import { childrenNamed, elementsNamed, firstNamed, lineOf, localName, words } from './source';
 import type { EpubSource, Reference } from './source';
 
 export interface NavEntry {

@@ -44,14 +44,12 @@ interface Item {
 const CONTAINER = /(^|\/)META-INF\/container\.xml$/i;
 const SHOWABLE = /html|^image\/|^(application|text)\/xml$|oeb1-document|dtbook|^$/;
 
-export const isEpub = (names: string[]): boolean => names.some((name) => CONTAINER.test(name) || /\.opf$/i.test(name));
-
 function locate(source: EpubSource): { path: string; root: string } {
   const container = source.zip.names.find((name) => CONTAINER.test(name));
   const root = container?.replace(CONTAINER, '$1') ?? '';
   const named = (container ? elementsNamed('rootfile', source.xml(container)) : [])
     .map(({ attribs }) => source.resolve(attribs['full-path'] || '?', `${root}.`)?.path)
-    .find((path) => path && source.zip.find(path) && !/\.pdf$/i.test(path));
+    .find((path) => path && !/\.pdf$/i.test(path));
   const path = named ?? source.zip.names.find((name) => /\.opf$/i.test(name));
   if (!path) throw badFile('broken_file', 'This is not a whole EPUB: its package document (.opf) is missing.');
   return { path, root };

@@ -1,7 +1,8 @@
 import type { BookTarget, ContentsEntry, PrintPage } from '@library/domain/book';
+import { oneLine } from '../prepared';
 import type { BookDocument } from './documents';
 import { flatten, type NavEntry } from './navigation';
-import { oneLine, type Reference } from './source';
+import type { Reference } from './source';
 import { isHeading, textOf, type Content, type Tag } from './tree';
 
 interface Heading extends BookTarget {

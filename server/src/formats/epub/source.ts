@@ -4,6 +4,7 @@ import { DomHandler, isTag, type AnyNode, type Document, type Element } from 'do
 import { findAll, findOne, textContent } from 'domutils';
 import { decodeBuffer } from 'encoding-sniffer';
 import { Parser, type ParserOptions } from 'htmlparser2';
+import { oneLine } from '../prepared';
 import type { ZipReader } from '../zip/readZip';
 import { badFile, MB, sizeInWords, tooLarge } from '../zip/refusals';
 import { MAX_DEPTH, MAX_MARKUP_BYTES } from './limits';
@@ -33,8 +34,6 @@ export const childrenNamed = (name: string, parent: Element): Element[] =>
   parent.children.filter(isTag).filter((child) => localName(child.name) === name);
 
 export const words = (list: string | undefined): string[] => list?.split(/\s+/).filter(Boolean) ?? [];
-
-export const oneLine = (text: string): string => text.replace(/[\p{Cc} ]+/gu, ' ').trim();
 
 export const lineOf = (node: AnyNode | null | undefined): string => (node ? oneLine(textContent(node)) : '');
 

@@ -14,9 +14,9 @@ export interface ZipLimits {
 interface Member {
   name: string;
   entry: Entry;
-  dataStart: number;
 }
 
+const LOCAL_HEADER_BYTES = 30;
 const STORED = 0;
 const DEFLATED = 8;
 /** Folders, and what macOS and Windows leave in them. */
@@ -53,8 +53,7 @@ async function listMembers(zip: ZipFile, limits: ZipLimits): Promise<Member[]> {
     if (total > limits.totalBytes) {
       throw tooLarge(`The zip is too large: it unpacks to more than ${sizeInWords(limits.totalBytes)}.`);
     }
-    const { fileDataStart } = await zip.readLocalFileHeaderPromise(entry, { minimal: true });
-    members.push({ name, entry, dataStart: fileDataStart });
+    members.push({ name, entry });
   }
   return members;
 }
@@ -85,13 +84,14 @@ export class ZipReader {
 
   /** Blocks while it unpacks, so it belongs in a worker. */
   read(name: string): Buffer {
-    const { entry, dataStart } = this.members.get(name)!;
-    const packed = Buffer.alloc(entry.compressedSize);
-    readSync(this.descriptor, packed, 0, packed.length, dataStart);
-    let bytes = packed;
+    const { entry } = this.members.get(name)!;
+    let bytes: Buffer;
     try {
+      const header = this.bytesAt(entry.relativeOffsetOfLocalHeader, LOCAL_HEADER_BYTES);
+      const nameAndExtra = header.readUInt16LE(26) + header.readUInt16LE(28);
+      bytes = this.bytesAt(entry.relativeOffsetOfLocalHeader + header.length + nameAndExtra, entry.compressedSize);
       if (entry.compressionMethod === DEFLATED && entry.uncompressedSize) {
-        bytes = inflateRawSync(packed, { maxOutputLength: entry.uncompressedSize });
+        bytes = inflateRawSync(bytes, { maxOutputLength: entry.uncompressedSize });
       }
     } catch {
       throw damaged(name);
@@ -113,6 +113,11 @@ export class ZipReader {
       throw damaged(name);
     }
     if (checksum !== entry.crc32) throw damaged(name);
+  }
+
+  private bytesAt(position: number, length: number): Buffer {
+    const bytes = Buffer.alloc(Math.min(length, this.zip.fileSize));
+    return bytes.subarray(0, readSync(this.descriptor, bytes, 0, bytes.length, position));
   }
 }
 
