@@ -6,7 +6,7 @@ import { withRegion } from './withRegion';
 const REMARKS_SHOWN = 50;
 const PROGRESS_INTERVAL_MS = 1000;
 
-type Flags = ImportOptions & { json?: boolean; dryRun?: boolean };
+type Flags = ImportOptions & { json?: boolean; dryRun?: boolean; branch?: ImportOptions['branches'] };
 
 function progressPrinter(): (report: ImportReport, share: number) => void {
   let printedAt = 0;
@@ -40,10 +40,14 @@ export function importCommand(kind: ImportKind, description: string, load: () =>
     .option('--encoding <name>', "a CSV file's encoding, such as windows-1252 (default: utf-8)")
     .option('--dry-run', 'check the file and report, but write nothing')
     .option('--json', 'print the report as one JSON object')
-    .action((file: string, { json, ...options }: Flags) =>
+    .action((file: string, { json, branch: branches, ...options }: Flags) =>
       withRegion(async (region) => {
         const { runImport } = await import('../services/imports/importer');
-        const report = await runImport(region, await load(), file, { ...options, onProgress: progressPrinter() });
+        const report = await runImport(region, await load(), file, {
+          ...options,
+          branches,
+          onProgress: progressPrinter(),
+        });
         console.log(json ? JSON.stringify(report) : describeReport(report));
         if (options.dryRun) console.error('This was a dry run: nothing was written.');
       }),
