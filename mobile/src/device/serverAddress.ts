@@ -1,4 +1,14 @@
 import Constants from 'expo-constants';
 
-/** The API's address: `SERVER_URL` at the time the app was built or started. */
-export const SERVER_URL: string = Constants.expoConfig?.extra?.serverUrl ?? 'http://localhost:8080';
+const DEVELOPMENT_PORT = 8080;
+
+function serverUrl(): string {
+  const configured: string | undefined = Constants.expoConfig?.extra?.serverUrl;
+  if (!__DEV__ && !configured?.startsWith('https://'))
+    throw new Error('A release build needs a SERVER_URL that starts with https://.');
+  const expoHost = Constants.expoConfig?.hostUri?.replace(/:\d+.*$/, '') ?? 'localhost';
+  return configured ?? `http://${expoHost}:${DEVELOPMENT_PORT}`;
+}
+
+/** The API's address: `SERVER_URL` when the app was built, or in development the machine that runs Expo. */
+export const SERVER_URL: string = serverUrl();

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/kit/Screen';
+import { Player } from '../components/player/Player';
+import { ShelfGate } from '../components/shelf/ShelfGate';
+import type { ScreenProps } from '../routes';
 
-export default function PlayerScreen(): ReactElement {
-  return <Screen title="Player">{null}</Screen>;
+export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
+  return <ShelfGate titleId={route.params.titleId}>{(item) => <Player item={item} />}</ShelfGate>;
 }

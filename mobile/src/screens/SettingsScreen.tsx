@@ -1,6 +1,62 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../components/kit/Screen';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Screen, Scroll } from '../components/kit/Screen';
+import { SwitchRow } from '../components/kit/SwitchRow';
+import { Text } from '../components/kit/Text';
+import { AppearancePicker } from '../components/settings/AppearancePicker';
+import { ReminderPrompt } from '../components/settings/ReminderPrompt';
+import { SignOutRow } from '../components/settings/SignOutRow';
+import { StorageRows } from '../components/settings/StorageRows';
+import { REMINDER_DAYS } from '../stores/reminderRules';
+import { setReminder, useReminders } from '../stores/reminders';
+import { space } from '../theme';
+import { counted } from '../wording/counts';
+
+function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.group}>
+      <Text kind="eyebrow" ink="inkSoft" heading={2}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
 
 export default function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const { daysAhead } = useReminders();
+  return (
+    <Screen title="Settings">
+      <Scroll>
+        <Group title="Due reminders">
+          {REMINDER_DAYS.map((days) => (
+            <SwitchRow
+              key={days}
+              icon="alarm-outline"
+              label={`${counted(days, 'day')} ahead`}
+              on={daysAhead.includes(days)}
+              onChange={(on) => setReminder(days, on)}
+            />
+          ))}
+          <ReminderPrompt />
+          {Platform.OS === 'web' && (
+            <Text kind="meta" ink="inkSoft">
+              In a browser, reminders appear only while this page is open.
+            </Text>
+          )}
+        </Group>
+        <Group title="Appearance">
+          <AppearancePicker />
+        </Group>
+        <Group title="Storage">
+          <StorageRows />
+        </Group>
+        <Group title="Account">
+          <SignOutRow />
+        </Group>
+      </Scroll>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ group: { gap: space.sm, marginBottom: space.sm } });

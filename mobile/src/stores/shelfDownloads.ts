@@ -1,9 +1,12 @@
 import type { Loan } from '@library/domain/schemas/loan';
 import { create } from 'zustand';
-import { authorization, getJson, onServer } from '../api/http';
+import { authorization, onServer } from '../api/http';
+import { currentLoansQuery } from '../api/loans';
+import { queries } from '../api/queries';
 import { deleteBooksExcept, freeSpace, saveBook, saveCover, spaceNeeded } from '../device/bookFiles';
 import { StorageFailure } from '../device/bookFileTypes';
 import { byteSize } from '../wording/counts';
+import { useSession } from './session';
 import { changedHere, changeItem, changeShelf, shelfItem, shelfItems } from './shelf';
 import { afterFailure, hasFile, isUnderway, itemFor, wantedPath, withoutCopy, type ShelfItem } from './shelfRules';
 
@@ -50,10 +53,19 @@ async function transfer(item: ShelfItem, stop: AbortController): Promise<void> {
   }
 }
 
-/** The platforms' download errors say little, so the server is asked: it tells of no connection or an ended session. */
+/** Asks the server for the member's loans now. A guest has none. */
+export async function refreshLoans(): Promise<Loan[]> {
+  const { token, member } = useSession.getState();
+  return token && member ? queries.fetchQuery({ ...currentLoansQuery(member.id), staleTime: 0 }) : [];
+}
+
+/**
+ * The platforms' download errors say little, so the server is asked for the loans. That shows up a lost connection
+ * or session, and lets the shelf learn that the loan has ended or its file was replaced.
+ */
 async function explain(item: ShelfItem, error: unknown): Promise<string> {
   try {
-    await getJson('/me/loans');
+    await refreshLoans();
     await requireSpace(item);
     return error instanceof StorageFailure ? error.message : 'The download did not finish.';
   } catch (cause) {
@@ -81,12 +93,19 @@ async function download(item: ShelfItem): Promise<void> {
   changeItem(loanId, (now) => (isStillWanted() ? outcome(now) : now));
 }
 
+function isInUse(path: string): boolean {
+  return (
+    shelfItems().some((item) => item.localPath === path || (isUnderway(item) && wantedPath(item) === path)) ||
+    [...running.values()].some(({ localPath }) => localPath === path)
+  );
+}
+
 /** Makes the device agree with the shelf: stops and starts downloads, and deletes the files that no item has. */
 export async function settleFiles(): Promise<void> {
   for (const [loanId, { stop }] of running) if (shelfItem(loanId)?.downloadState !== 'downloading') stop.abort();
   const next = shelfItems().find(({ loanId, downloadState }) => downloadState === 'queued' && !running.has(loanId));
   if (next && running.size < MOST_AT_ONCE) void download(next);
-  await deleteBooksExcept((path) => [...shelfItems(), ...running.values()].some(({ localPath }) => localPath === path));
+  await deleteBooksExcept(isInUse);
 }
 
 /** Asks for an item's file, unless it is here or on its way. */

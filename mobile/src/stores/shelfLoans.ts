@@ -1,19 +1,14 @@
 import { MINUTE_MS } from '@library/domain/limits';
 import type { Loan } from '@library/domain/schemas/loan';
-import { QueryObserver, queryOptions } from '@tanstack/react-query';
-import { getJson, http } from '../api/http';
-import { KEPT_OFFLINE, PERSONAL_KEY, queries } from '../api/queries';
+import { QueryObserver } from '@tanstack/react-query';
+import { http } from '../api/http';
+import { currentLoansQuery } from '../api/loans';
+import { queries } from '../api/queries';
+import { remindOf } from './reminders';
 import { useSession } from './session';
 import { changedHere, changeShelf, correctClock, expireLoans, loanTime, useShelf } from './shelf';
-import { downloadLoan } from './shelfDownloads';
+import { downloadLoan, refreshLoans } from './shelfDownloads';
 import { followLoans, hasExpired } from './shelfRules';
-
-const currentLoansQuery = (memberId: string) =>
-  queryOptions({
-    queryKey: [PERSONAL_KEY, memberId, 'shelf'],
-    queryFn: async () => (await getJson<{ items: Loan[] }>('/me/loans')).items,
-    ...KEPT_OFFLINE,
-  });
 
 /** How far the server's clock was ahead of the phone's when it last listed the loans. */
 let serverLead = 0;
@@ -30,7 +25,7 @@ function follow(loans: Loan[]): void {
   changeShelf((items) => followLoans(items, loans, changedHere).filter((item) => !hasExpired(item, loanTime())));
 }
 
-function watchLoans(memberId: string, onLoans: (loans: Loan[]) => void): () => void {
+function watchLoans(memberId: string): () => void {
   const observer = new QueryObserver(queries, { ...currentLoansQuery(memberId), staleTime: 0 });
   const stopFollowing = queries.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.query !== observer.getCurrentQuery()) return;
@@ -38,14 +33,14 @@ function watchLoans(memberId: string, onLoans: (loans: Loan[]) => void): () => v
     if (action.type === 'fetch') changedHere.clear();
     if (action.type !== 'success') return;
     if (!action.manual) follow(action.data as Loan[]);
-    onLoans(action.data as Loan[]);
+    remindOf(action.data as Loan[]);
   });
   const stopObserving = observer.subscribe(() => {});
   return () => [stopFollowing, stopObserving].forEach((stop) => stop());
 }
 
-/** While a member is signed in, the shelf follows each list of their loans that the server gives, whoever asked for it. */
-export function keepFollowingLoans(onLoans: (loans: Loan[]) => void): void {
+/** While a member is signed in, the shelf and the reminders follow each list of their loans, whoever asked for it. */
+export function keepFollowingLoans(): void {
   http.interceptors.response.use((response) => {
     if (response.config.url === '/me/loans') noteServerTime(response.headers.date);
     return response;
@@ -54,16 +49,10 @@ export function keepFollowingLoans(onLoans: (loans: Loan[]) => void): void {
   const restart = (): void => {
     const { token, member } = useSession.getState();
     stop?.();
-    stop = token && member ? watchLoans(member.id, onLoans) : undefined;
+    stop = token && member ? watchLoans(member.id) : undefined;
   };
   useSession.subscribe(({ token }, before) => token !== before.token && restart());
   restart();
-}
-
-/** Asks the server for the member's loans now. A guest has none. */
-export async function refreshLoans(): Promise<Loan[]> {
-  const { token, member } = useSession.getState();
-  return token && member ? queries.fetchQuery({ ...currentLoansQuery(member.id), staleTime: 0 }) : [];
 }
 
 /** Downloads a title that is not on the shelf, if the server says that the member has it on loan. */

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { savedBooks } from '../device/bookFiles';
+import { onChangeElsewhere } from '../device/otherTabs';
 import { onMemberLeft, useSession } from './session';
 import { changeShelf, expireLoans, shelfItems, useShelf } from './shelf';
 import { settleFiles } from './shelfDownloads';
@@ -28,6 +29,7 @@ export async function openShelf(): Promise<void> {
   useShelf.subscribe(({ items }, before) => items !== before.items && settle());
   settle();
   onMemberLeft(() => changeShelf(() => []));
+  onChangeElsewhere('shelf', () => void useShelf.persist.rehydrate());
   AppState.addEventListener('change', () => shelfItems().length && expireLoans());
   setInterval(checkExpiry, 1000);
 }

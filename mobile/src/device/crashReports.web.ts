@@ -1,0 +1,2 @@
+/** Crashlytics has no web version, and the web app calls no other host. */
+export function reportCrashes(): void {}

@@ -1,0 +1,2 @@
+/** An installed app needs no network to start. */
+export function prepareOfflineStart(): void {}

@@ -1,0 +1,8 @@
+import { placeKey, useListening } from '../stores/listening';
+import type { ShelfItem } from '../stores/shelfRules';
+
+/** How much of a title its member has read or heard, in whole percent, if they have begun. */
+export function usePercentDone(item: ShelfItem): number | undefined {
+  const heard = useListening(({ places }) => places[placeKey(item)]);
+  return heard && Math.floor((100 * heard.lastPosition) / heard.duration);
+}
