@@ -66,11 +66,13 @@ export type Command =
   | { type: 'marks'; marks: Mark[] }
   | { type: 'deselect' };
 
+export const SNIPPET_LENGTH = 160;
+
 export interface PageReport {
   /** The reader's place changes with a `turn` or a `jump`, never with a `layout`. */
   cause: 'turn' | 'jump' | 'layout';
   place: Spot;
-  /** The text that follows the place. */
+  /** The text that follows the place, up to `SNIPPET_LENGTH`. */
   text: string;
   /** What is on screen: from `first` up to, but not including, `next`. */
   first: Spot;

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/kit/Screen';
+import { Reader } from '../components/reader/Reader';
+import { ShelfGate } from '../components/shelf/ShelfGate';
+import type { ScreenProps } from '../routes';
 
-export default function ReaderScreen(): ReactElement {
-  return <Screen title="Reader">{null}</Screen>;
+export default function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
+  return <ShelfGate titleId={route.params.titleId}>{(item) => <Reader item={item} />}</ShelfGate>;
 }

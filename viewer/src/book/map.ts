@@ -71,6 +71,12 @@ export class BookMap {
     return this.inReadingOrder[lastReached(this.inReadingOrder, spot)];
   }
 
+  /** The last chapter that starts before a spot. */
+  chapterBefore(spot: Spot): Chapter | undefined {
+    const chapters = this.inReadingOrder;
+    return chapters[firstPassing(chapters.length, (index) => compareSpots(chapters[index]!, spot) >= 0) - 1];
+  }
+
   /** Where the next chapter starts, or just past the last part. */
   chapterEnd(spot: Spot): Spot {
     return this.inReadingOrder[lastReached(this.inReadingOrder, spot) + 1] ?? { part: this.parts.length, offset: 0 };

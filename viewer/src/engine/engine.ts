@@ -1,4 +1,5 @@
 import type { Command, EngineEvent, Look, PartSource, Step } from '../protocol';
+import { UNZOOMED, zoomWith, type Size, type Zoom } from '../zoom';
 import type { Frame } from './frame';
 import { edgeAt, gestures } from './gestures';
 import { Pager } from './pager';
@@ -12,8 +13,17 @@ export interface Engine {
 
 /** Takes over an empty document, and pages a book in it. */
 export function startEngine(document: Document, post: (event: EngineEvent) => void): Engine {
-  const stage = document.body.appendChild(document.createElement('div'));
-  stage.style.cssText = 'position:fixed;inset:0;overflow:hidden;overflow:clip;touch-action:none';
+  const view = document.body.appendChild(document.createElement('div'));
+  view.style.cssText = 'position:fixed;inset:0;overflow:clip;touch-action:none';
+  const stage = view.appendChild(document.createElement('div'));
+  stage.style.cssText = 'position:absolute;inset:0';
+  const stageSize = (): Size => ({ width: stage.clientWidth, height: stage.clientHeight });
+
+  let zoom = UNZOOMED;
+  const setZoom = (next: Zoom): void => {
+    zoom = next;
+    stage.style.transform = zoom.scale > 1 ? `translate(${zoom.x}px,${zoom.y}px) scale(${zoom.scale})` : '';
+  };
 
   let pager: Pager | undefined;
   let look: Look;
@@ -28,7 +38,7 @@ export function startEngine(document: Document, post: (event: EngineEvent) => vo
   const turn = (step: number): void => enqueue((open) => open.turn(step as Step));
   const arrange = (): void =>
     enqueue(async (open) => {
-      const size = { width: stage.clientWidth, height: stage.clientHeight };
+      const size = stageSize();
       const wanted = JSON.stringify([look, size]);
       if (wanted === arranged || !size.width || !size.height) return;
       arranged = wanted;
@@ -59,6 +69,11 @@ export function startEngine(document: Document, post: (event: EngineEvent) => vo
 
   const listen = gestures({
     width: () => stage.clientWidth,
+    zoom(from, to) {
+      const zooming = Boolean(pager?.showsFixedPage) && (to.fingers > 1 || zoom.scale > 1);
+      if (zooming) setZoom(zoomWith(zoom, from, to, stageSize()));
+      return zooming;
+    },
     pull: (distance) => pager?.pull(distance),
     swipe: (distance) => (pager && distance ? turn(pager.stepFor(distance)) : pager?.letGo()),
     tap,
@@ -75,7 +90,10 @@ export function startEngine(document: Document, post: (event: EngineEvent) => vo
   function receive(command: Command): void {
     switch (command.type) {
       case 'open':
-        pager = new Pager(command.book, command.at, sections, (report) => post({ type: 'page', ...report }));
+        pager = new Pager(command.book, command.at, sections, (report) => {
+ setZoom(UNZOOMED);
+ post({ type: 'page', ...report });
+});
         return receive({ type: 'look', look: command.look });
       case 'look':
         look = command.look;

@@ -1,3 +1,4 @@
+import { gripOf, type Grip } from '../zoom';
 import { SCROLLS } from './fit';
 
 const SLOP = 10;
@@ -9,6 +10,8 @@ const WHEEL_PAUSE_MS = 180;
 
 export interface GestureHandlers {
   width(): number;
+  /** Offers a move of the fingers as a zoom or a pan. True when it was taken as one. */
+  zoom(from: Grip, to: Grip): boolean;
   pull(distance: number): void;
   /** The finger has lifted, after a swipe of this distance or (0) one that was given up. */
   swipe(distance: number): void;
@@ -29,18 +32,28 @@ const inScroller = (event: Event): boolean => Boolean((event.target as Element).
 /** Makes a listener for the stage's document and each frame's, which share one gesture at a time. */
 export function gestures(handlers: GestureHandlers): (document: Document, frame?: HTMLIFrameElement) => void {
   let drag: { id: number; from: number; x: number; time: number; speed: number; pulling: boolean } | undefined;
+  const fingers = new Map<number, { x: number; y: number }>();
   let tapSpoilt = false;
   let wheel = { time: 0, travelled: 0, spent: false };
 
   return (document, frame) => {
     const hasSelection = (): boolean => document.getSelection()?.isCollapsed === false;
     // A frame moves with the finger, and a fixed page is scaled.
-    const stageX = ({ clientX }: MouseEvent): number => {
-      if (!frame) return clientX;
+    const onStage = ({ clientX: x, clientY: y }: MouseEvent): { x: number; y: number } => {
+      if (!frame) return { x, y };
       const box = frame.getBoundingClientRect();
-      return box.left + (clientX * box.width) / frame.offsetWidth;
+      const scale = box.width / frame.offsetWidth;
+      return { x: box.left + x * scale, y: box.top + y * scale };
+    };
+    const stageX = (event: MouseEvent): number => onStage(event).x;
+    const zooms = (event: PointerEvent): boolean => {
+      if (!fingers.has(event.pointerId)) return false;
+      const before = gripOf([...fingers.values()])!;
+      fingers.set(event.pointerId, onStage(event));
+      return !drag?.pulling && handlers.zoom(before, gripOf([...fingers.values()])!);
     };
     const finish = (event: PointerEvent): void => {
+      fingers.delete(event.pointerId);
       if (drag?.id !== event.pointerId) return;
       const { from, x, time, speed, pulling } = drag;
       drag = undefined;
@@ -53,12 +66,15 @@ export function gestures(handlers: GestureHandlers): (document: Document, frame?
 
     document.addEventListener('pointerdown', (event) => {
       tapSpoilt = hasSelection();
+      if (event.isPrimary) fingers.clear();
+      if (event.pointerType !== 'mouse') fingers.set(event.pointerId, onStage(event));
       // A mouse selects text by dragging.
       if (!event.isPrimary || event.pointerType === 'mouse' || tapSpoilt || inScroller(event)) return;
       const x = stageX(event);
       drag = { id: event.pointerId, from: x, x, time: event.timeStamp, speed: 0, pulling: false };
     });
     document.addEventListener('pointermove', (event) => {
+      if (zooms(event)) drag = undefined;
       if (drag?.id !== event.pointerId) return;
       const x = stageX(event);
       Object.assign(drag, { x, time: event.timeStamp, speed: (x - drag.x) / Math.max(event.timeStamp - drag.time, 1) });

@@ -1,13 +1,12 @@
 import { BookMap } from '../book/map';
-import type { Look, PagedBook, PageReport, Spot, Step } from '../protocol';
+import { SNIPPET_LENGTH, type Look, type PagedBook, type PageReport, type Spot, type Step } from '../protocol';
+import type { Size } from '../zoom';
 import type { Section } from './section';
 import type { Sections } from './sections';
-import type { Size } from './spreads';
 import { Stage, uncoveredBy, type Scene } from './stage';
 
 /** Neighbours are laid out after the page has come to rest, so that this never delays a turn. */
 const NEIGHBOURS_AFTER_MS = 120;
-const SNIPPET_LENGTH = 160;
 
 /** Keeps the reader's place, and the page that shows it. */
 export class Pager {
@@ -71,6 +70,10 @@ export class Pager {
   /** Lets a page that was pulled fall back. */
   letGo(): void {
     if (this.section) this.settleFrom(this.pulled);
+  }
+
+  get showsFixedPage(): boolean {
+    return Boolean(this.book.parts[this.place.part]!.fixed);
   }
 
   stop(): void {

@@ -1,9 +1,10 @@
 import type { BookPart } from '@library/domain/book';
 import type { Look, PagedBook, Spot } from '../protocol';
+import type { Size } from '../zoom';
 import { Columns, type Flow } from './columns';
 import { fitToPage } from './fit';
 import type { Frame } from './frame';
-import { showsTwoPages, type Size } from './spreads';
+import { showsTwoPages } from './spreads';
 import { alignText, applyLook } from './typeset';
 
 /** An element, and the styles that put it where it belongs. */

@@ -1,7 +1,8 @@
 import type { Face, Look, Mark, PagedBook, PartSource, Step } from '../protocol';
+import type { Size } from '../zoom';
 import { Frame } from './frame';
 import { layOutFixed, layOutReflowing, type Section } from './section';
-import { groupParts, showsTwoPages, type Size } from './spreads';
+import { groupParts, showsTwoPages } from './spreads';
 
 interface Entry {
   loading: Promise<Section>;

@@ -1,9 +1,5 @@
 import type { PagedBook } from '../protocol';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../zoom';
 
 export const showsTwoPages = ({ width, height }: Size): boolean => width >= 700 && width > height;
 
