@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, PASSWORD_RULE } from '../passwords';
 import { idSchema, instantSchema } from './common';
 
+export const memberStatusSchema = z.enum(['active', 'suspended']);
+
 export const memberSchema = z
   .object({
     id: idSchema,
@@ -11,7 +13,7 @@ export const memberSchema = z
     consentGiven: z.boolean(),
     cardToken: z.string().nullable(),
     cardTokenExpiresAt: instantSchema.nullable(),
-    status: z.enum(['active', 'suspended']),
+    status: memberStatusSchema,
   })
   .meta({ id: 'Member' });
 export type Member = z.infer<typeof memberSchema>;
@@ -25,8 +27,20 @@ export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH, PASSWORD_RU
 export const passwordChangeSchema = z.object({ password: passwordSchema, newPassword: newPasswordSchema });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
+/** One line of text that has to be filled in. `what` starts its messages. */
+export const requiredLine = (what: string, most: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .normalize()
+    .min(1, `${what} is required.`)
+    .max(most, `${what} has at most ${most} characters.`)
+    .regex(/^\P{Cc}*$/u, `${what} must be one line of text.`);
+
+export const memberNoSchema = requiredLine('A member ID', 64);
+
 export const credentialsSchema = z.object({
-  memberNo: z.string().trim().min(1).max(64),
+  memberNo: memberNoSchema,
   password: passwordSchema,
 });
 export type Credentials = z.infer<typeof credentialsSchema>;

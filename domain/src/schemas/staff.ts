@@ -1,12 +1,8 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageQuery } from './common';
-import { newPasswordSchema, passwordSchema } from './member';
+import { idSchema, instantSchema, pageOf, pageQuery } from './common';
+import { newPasswordSchema, passwordSchema, requiredLine } from './member';
 
-const usernameSchema = z
-  .string()
-  .trim()
-  .min(1, 'A user name is required.')
-  .max(64, 'A user name has at most 64 characters.');
+const usernameSchema = requiredLine('A user name', 64);
 
 export const staffCredentialsSchema = z.object({ username: usernameSchema, password: passwordSchema });
 export type StaffCredentials = z.infer<typeof staffCredentialsSchema>;
@@ -27,9 +23,8 @@ export const newStaffSchema = staffDutiesSchema.extend({ username: usernameSchem
 export type NewStaff = z.infer<typeof newStaffSchema>;
 
 export const textQuery = pageQuery.extend({ q: z.string().trim().max(200).default('') });
-export type TextQuery = z.infer<typeof textQuery>;
 
-export const auditQuery = textQuery.extend({ from: z.iso.date().optional(), to: z.iso.date().optional() });
+export const auditQuery = textQuery.extend({ until: z.iso.date().optional() });
 export type AuditQuery = z.infer<typeof auditQuery>;
 
 export const auditEntrySchema = z.object({
@@ -40,3 +35,13 @@ export const auditEntrySchema = z.object({
   subject: z.string(),
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
+
+/** A long log is not counted to its end: `more` says that there are entries beyond `total`. */
+export const auditPageSchema = pageOf(auditEntrySchema).extend({ more: z.boolean() });
+export type AuditPage = z.infer<typeof auditPageSchema>;
+
+export const waitingWorkSchema = z.record(
+  z.enum(['toFetch', 'ready', 'toClear', 'overdue', 'undecidedRequests']),
+  z.number(),
+);
+export type WaitingWork = z.infer<typeof waitingWorkSchema>;

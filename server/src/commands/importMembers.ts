@@ -1,3 +1,7 @@
-import { Command } from 'commander';
+import { importCommand } from './importRunner';
 
-export const importMembersCommand = new Command('members');
+export const importMembersCommand = importCommand(
+  'members',
+  'add or update members from a CSV file',
+  async () => (await import('../services/imports/members')).membersImporter,
+);

@@ -10,6 +10,19 @@ export function bearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
+export function staffToken(request: FastifyRequest): string | undefined {
+  return request.server.parseCookie(request.headers.cookie ?? '')[STAFF_COOKIE];
+}
+
+/** Refuses what a browser sends on behalf of another site's page. A script, which sends neither header, passes. */
+export function refuseCrossSite({ headers, host }: FastifyRequest, { settings }: Region): void {
+  const { origin, 'sec-fetch-site': site } = headers;
+  const ours = site
+    ? site === 'same-origin' || site === 'none'
+    : origin === undefined || [settings.publicUrl, `http://${host}`, `https://${host}`].includes(origin);
+  if (!ours) throw new Refusal('forbidden', 'cross_site', 'This request came from another website, so it was refused.');
+}
+
 function guardFor(access: Exclude<Access, 'public'>, region: Region): (request: FastifyRequest) => Promise<void> {
   if (access === 'member') {
     return async (request) => {
@@ -17,10 +30,8 @@ function guardFor(access: Exclude<Access, 'public'>, region: Region): (request: 
     };
   }
   return async (request) => {
-    request.staff = await staffOfSession(
-      region,
-      request.server.parseCookie(request.headers.cookie ?? '')[STAFF_COOKIE],
-    );
+    request.staff = await staffOfSession(region, staffToken(request));
+    refuseCrossSite(request, region);
     if (access === 'admin' && request.staff.role !== 'admin') {
       throw new Refusal('forbidden', 'admin_only', 'Only an administrator can do this.');
     }

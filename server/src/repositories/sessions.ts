@@ -1,14 +1,9 @@
-import { sql } from 'kysely';
+import type { StaffAccount } from '@library/domain/schemas/staff';
 import type { Db, Tables } from '../db/tables';
-import type { MemberRow } from './members';
+import { MEMBER_COLUMNS, type MemberRow } from './members';
+import { selectStaffAccounts } from './staff';
 
-export interface StaffUser {
-  id: string;
-  username: string;
-  role: Tables['staff']['role'];
-  /** A librarian's own libraries. An administrator works at all of them. */
-  libraryIds: string[];
-}
+export type StaffUser = StaffAccount;
 
 export async function insertMemberSession(db: Db, session: Tables['memberSessions']): Promise<void> {
   await db.insertInto('memberSessions').values(session).execute();
@@ -18,11 +13,15 @@ export async function deleteMemberSession(db: Db, tokenDigest: string): Promise<
   await db.deleteFrom('memberSessions').where('tokenDigest', '=', tokenDigest).execute();
 }
 
+export async function deleteSessionsOfMember(db: Db, memberId: string): Promise<void> {
+  await db.deleteFrom('memberSessions').where('memberId', '=', memberId).execute();
+}
+
 export function findSessionMember(db: Db, tokenDigest: string, now: Date): Promise<MemberRow | undefined> {
   return db
     .selectFrom('memberSessions')
     .innerJoin('members', 'members.id', 'memberId')
-    .selectAll('members')
+    .select(MEMBER_COLUMNS)
     .where('tokenDigest', '=', tokenDigest)
     .where('expiresAt', '>', now)
     .executeTakeFirst();
@@ -33,14 +32,23 @@ export async function insertStaffSession(db: Db, session: Tables['staffSessions'
 }
 
 export function findSessionStaff(db: Db, tokenDigest: string, now: Date): Promise<StaffUser | undefined> {
-  return db
-    .selectFrom('staffSessions')
-    .innerJoin('staff', 'staff.id', 'staffId')
-    .select(['staff.id', 'username', 'role'])
-    .select(
-      sql<string[]>`array(select library_id::text from staff_libraries where staff_id = staff.id)`.as('libraryIds'),
-    )
+  return selectStaffAccounts(db)
+    .innerJoin('staffSessions', 'staffId', 'staff.id')
     .where('tokenDigest', '=', tokenDigest)
     .where('expiresAt', '>', now)
     .executeTakeFirst();
+}
+
+export async function deleteStaffSession(db: Db, tokenDigest: string): Promise<void> {
+  await db.deleteFrom('staffSessions').where('tokenDigest', '=', tokenDigest).execute();
+}
+
+export async function deleteSessionsOfStaff(db: Db, staffId: string): Promise<void> {
+  await db.deleteFrom('staffSessions').where('staffId', '=', staffId).execute();
+}
+
+export async function deleteExpired(db: Db, now: Date): Promise<void> {
+  for (const table of ['memberSessions', 'staffSessions', 'passkeyChallenges', 'passwordAttempts'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  }
 }

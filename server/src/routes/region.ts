@@ -1,7 +1,7 @@
-import { regionInfoSchema } from '@library/domain/schemas/region';
+import { regionEditSchema, regionInfoSchema } from '@library/domain/schemas/region';
 import { z } from 'zod';
 import type { Routes } from '../http/types';
-import { describeRegion } from '../services/regionInfo';
+import { describeRegion, editRegion } from '../services/regionInfo';
 
 export const regionRoutes: Routes = async (app, { region }) => {
   app.get(
@@ -27,5 +27,19 @@ export const regionRoutes: Routes = async (app, { region }) => {
       schema: { tags: ['Region'], summary: "The region's name and time zone", response: { 200: regionInfoSchema } },
     },
     () => describeRegion(region),
+  );
+
+  app.put(
+    '/staff/region',
+    {
+      config: { access: 'admin' },
+      schema: {
+        tags: ['Region'],
+        summary: "Set the region's name and time zone",
+        body: regionEditSchema,
+        response: { 200: regionInfoSchema },
+      },
+    },
+    (request) => editRegion(region, request.staff, request.body),
   );
 };

@@ -15,8 +15,17 @@ export interface Settings {
   publicUrl: string;
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
+  /** The phone apps that may use this server's passkeys. */
+  phoneApps: { iosAppIds: string[]; androidPackage?: string; androidCertificates: string[] };
   demo: boolean;
 }
+
+const commaList = (item: z.ZodString): z.ZodType<string[]> =>
+  z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(item))
+    .default([]);
 
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
@@ -28,7 +37,12 @@ const environmentSchema = z.object({
     .refine((zone) => IANAZone.isValidZone(zone), 'must be a time zone such as Europe/London')
     .default(Intl.DateTimeFormat().resolvedOptions().timeZone),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: commaList(z.string()),
+  IOS_APP_IDS: commaList(z.string().regex(/^\w{10}\.[\w.-]+$/, 'must be a team id, a dot and a bundle id')),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_SHA256: commaList(
+    z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be a fingerprint as keytool prints it'),
+  ),
 });
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -44,7 +58,12 @@ export function readSettings(environment: Record<string, string | undefined>): S
     databaseUrl: env.DATABASE_URL,
     timeZone: env.TIME_ZONE,
     publicUrl: new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`).origin,
-    trustedProxies: env.TRUSTED_PROXIES?.split(',').map((proxy) => proxy.trim()) ?? [],
+    trustedProxies: env.TRUSTED_PROXIES,
+    phoneApps: {
+      iosAppIds: env.IOS_APP_IDS,
+      androidPackage: env.ANDROID_PACKAGE,
+      androidCertificates: env.ANDROID_CERT_SHA256,
+    },
     demo: false,
   };
 }

@@ -1,39 +1,28 @@
-import { credentialsSchema, memberSchema, sessionSchema } from '@library/domain/schemas/member';
-import { bearerToken } from '../../http/access';
+import { MINUTE_MS } from '@library/domain/limits';
+import { repeatWhileServing } from '../../http/timers';
 import type { Routes } from '../../http/types';
-import { endMemberSession } from '../../services/accounts/sessions';
-import { signInMember, toMember } from '../../services/accounts/signIn';
+import { pruneExpired } from '../../services/accounts/sessions';
+import { associationRoutes } from './association';
+import { consentRoutes } from './consent';
+import { memberRoutes } from './members';
+import { memberSessionRoutes } from './memberSession';
+import { oversightRoutes } from './oversight';
+import { passkeyRoutes } from './passkeys';
+import { staffAccountRoutes } from './staffAccounts';
 import { staffSessionRoutes } from './staffSession';
 
-const tags = ['Accounts'];
+const PARTS = [
+  memberSessionRoutes,
+  passkeyRoutes,
+  associationRoutes,
+  consentRoutes,
+  staffSessionRoutes,
+  staffAccountRoutes,
+  memberRoutes,
+  oversightRoutes,
+];
 
 export const accountRoutes: Routes = async (app, { region }) => {
-  await app.register(staffSessionRoutes, { region });
-
-  app.post(
-    '/auth/login',
-    {
-      config: { access: 'public' },
-      schema: { tags, summary: 'Sign in', body: credentialsSchema, response: { 200: sessionSchema } },
-    },
-    (request) => signInMember(region, request.body),
-  );
-
-  app.post(
-    '/auth/logout',
-    { config: { access: 'member' }, schema: { tags, summary: 'End this session' } },
-    async (request, reply) => {
-      await endMemberSession(region, bearerToken(request)!);
-      return reply.code(204).send();
-    },
-  );
-
-  app.get(
-    '/me',
-    {
-      config: { access: 'member' },
-      schema: { tags, summary: 'The signed-in member', response: { 200: memberSchema } },
-    },
-    async (request) => toMember(request.member),
-  );
+  for (const routes of PARTS) await app.register(routes, { region });
+  repeatWhileServing(app, 5 * MINUTE_MS, () => pruneExpired(region));
 };

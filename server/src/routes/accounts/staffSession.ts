@@ -1,17 +1,23 @@
-import { Refusal } from '@library/domain/errors';
+import { passwordChangeSchema } from '@library/domain/schemas/member';
 import { staffAccountSchema, staffCredentialsSchema } from '@library/domain/schemas/staff';
-import { STAFF_COOKIE } from '../../http/access';
+import { refuseCrossSite, STAFF_COOKIE, staffToken } from '../../http/access';
 import type { Routes } from '../../http/types';
-import { staffOfSession, startStaffSession } from '../../services/accounts/sessions';
-import { passwordMatches } from '../../system/secrets';
+import { endStaffSession, staffOfSession } from '../../services/accounts/sessions';
+import { changeOwnPassword, signInStaff } from '../../services/accounts/staffAccounts';
+import { doneResponse, sendDone } from './noContent';
 
 const tags = ['Staff accounts'];
 
 export const staffSessionRoutes: Routes = async (app, { region }) => {
+  const secure = region.settings.publicUrl.startsWith('https:');
+  const cookie = (token: string, maxAge?: number): string =>
+    app.serializeCookie(STAFF_COOKIE, token, { httpOnly: true, sameSite: 'strict', path: '/', secure, maxAge });
+
   app.post(
     '/staff/login',
     {
       config: { access: 'public' },
+      onRequest: async (request) => refuseCrossSite(request, region),
       schema: {
         tags,
         summary: 'Sign in to the console',
@@ -19,21 +25,19 @@ export const staffSessionRoutes: Routes = async (app, { region }) => {
         response: { 200: staffAccountSchema },
       },
     },
-    async ({ body }, reply) => {
-      const staff = await region.db
-        .selectFrom('staff')
-        .selectAll()
-        .where('username', '=', body.username)
-        .executeTakeFirst();
-      if (!(await passwordMatches(staff?.passwordHash, body.password)) || !staff) {
-        throw new Refusal('unauthenticated', 'wrong_credentials', 'That user name and password do not match.');
-      }
-      const token = await startStaffSession(region, staff.id);
-      reply.header(
-        'set-cookie',
-        app.serializeCookie(STAFF_COOKIE, token, { httpOnly: true, sameSite: 'strict', path: '/' }),
-      );
+    async ({ body, ip }, reply) => {
+      const token = await signInStaff(region, body, ip);
+      reply.header('set-cookie', cookie(token));
       return staffOfSession(region, token);
+    },
+  );
+
+  app.post(
+    '/staff/logout',
+    { config: { access: 'staff' }, schema: { tags, summary: 'End this session', response: doneResponse } },
+    async (request, reply) => {
+      await endStaffSession(region, staffToken(request)!);
+      return sendDone(reply.header('set-cookie', cookie('', 0)));
     },
   );
 
@@ -43,6 +47,23 @@ export const staffSessionRoutes: Routes = async (app, { region }) => {
       config: { access: 'staff' },
       schema: { tags, summary: 'Who is signed in', response: { 200: staffAccountSchema } },
     },
-    async (request) => request.staff,
+    async ({ staff }) => staff,
+  );
+
+  app.put(
+    '/staff/me/password',
+    {
+      config: { access: 'staff' },
+      schema: {
+        tags,
+        summary: "Change one's own password, ending one's other sessions",
+        body: passwordChangeSchema,
+        response: doneResponse,
+      },
+    },
+    async ({ staff, body, ip }, reply) => {
+      const token = await changeOwnPassword(region, staff, body, ip);
+      return sendDone(reply.header('set-cookie', cookie(token)));
+    },
   );
 };

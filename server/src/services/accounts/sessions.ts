@@ -6,9 +6,9 @@ import { newToken, tokenDigest } from '../../system/secrets';
 import type { Region } from '../region';
 
 const MEMBER_SESSION_MS = 180 * DAY_MS;
-export const STAFF_SESSION_MS = 12 * HOUR_MS;
+const STAFF_SESSION_MS = 12 * HOUR_MS;
 
-const signInNeeded = (): Refusal => new Refusal('unauthenticated', 'sign_in_required', 'Please sign in.');
+export const signInNeeded = (): Refusal => new Refusal('unauthenticated', 'sign_in_required', 'Please sign in.');
 
 export async function startMemberSession({ db, now }: Region, memberId: string): Promise<string> {
   const token = newToken();
@@ -38,4 +38,13 @@ export async function staffOfSession({ db, now }: Region, token: string | undefi
   const staff = token && (await sessions.findSessionStaff(db, tokenDigest(token), now()));
   if (!staff) throw signInNeeded();
   return staff;
+}
+
+export function endStaffSession({ db }: Region, token: string): Promise<void> {
+  return sessions.deleteStaffSession(db, tokenDigest(token));
+}
+
+/** Clears away sessions, passkey challenges and failed attempts that no longer count. */
+export function pruneExpired({ db, now }: Region): Promise<void> {
+  return sessions.deleteExpired(db, now());
 }
