@@ -6,6 +6,7 @@ import { editionsBeside, queueFor, type EditionRow } from '../../repositories/ti
 import type { LiveIndex } from '../../search/liveIndex';
 import { moreByAuthor } from '../../search/query/lists';
 import { imageUrl } from '../../system/mediaStore';
+import { catchUp } from '../lending/settle';
 import type { Region } from '../region';
 import { localDayIn } from './localDay';
 
@@ -17,6 +18,7 @@ function editionOf(row: EditionRow): Edition {
 }
 
 export async function titleDetail(region: Region, live: LiveIndex, titleId: string): Promise<TitleDetail> {
+  await catchUp(region, [titleId]);
   const now = region.now();
   const [editions, queue, localDay] = await Promise.all([
     editionsBeside(region.db, titleId, now),
