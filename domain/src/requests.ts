@@ -13,6 +13,16 @@ export const REQUEST_STATE_NAMES: Record<RequestState, string> = {
   arrived: 'Arrived',
 };
 
+export const REQUEST_STATE_TONES = {
+  submitted: 'plain',
+  reviewing: 'caution',
+  accepted: 'good',
+  rejected: 'bad',
+  arrived: 'good',
+} as const satisfies Record<RequestState, string>;
+
+export const alreadyHeld = (title: string): string => `We already have “${title}”, so there is no need to ask for it.`;
+
 /** Where staff may take a request next. A decision can be taken back, in case it was a slip. */
 export const REQUEST_MOVES: Record<RequestState, readonly RequestState[]> = {
   submitted: ['reviewing', 'accepted', 'rejected'],

@@ -6,10 +6,23 @@ import { reservationSchema } from './reservation';
 
 const scannedSchema = z.string().trim().min(1).max(200);
 
-export const DESK_LISTS = ['to-fetch', 'ready', 'to-clear'] as const;
-export type DeskList = (typeof DESK_LISTS)[number];
+export type DeskList = 'to-fetch' | 'ready' | 'to-clear';
 
-export const deskSchema = z.object({ today: z.iso.date(), defaultDueDate: z.iso.date() });
+export const waitingWorkSchema = z.object({
+  toFetch: z.number(),
+  ready: z.number(),
+  toClear: z.number(),
+  overdue: z.number(),
+  undecidedRequests: z.number(),
+});
+export type WaitingWork = z.infer<typeof waitingWorkSchema>;
+
+export const deskSchema = z.object({
+  timeZone: z.string(),
+  today: z.iso.date(),
+  defaultDueDate: z.iso.date(),
+  latestDueDate: z.iso.date(),
+});
 export type Desk = z.infer<typeof deskSchema>;
 
 /** A mobile card's token or a member number. */

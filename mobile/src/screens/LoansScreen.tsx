@@ -1,6 +1,44 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
+import { MembersOnly } from '../components/kit/MembersOnly';
 import { Screen } from '../components/kit/Screen';
+import { CurrentLoans } from '../components/lending/CurrentLoans';
+import { LoanHistory } from '../components/lending/LoanHistory';
+import { Reservations } from '../components/lending/Reservations';
+import type { LoansTabParams } from '../routes';
+import { space, themedStyles, typeScale, useColors } from '../theme';
+
+const Tab = createMaterialTopTabNavigator<LoansTabParams>();
 
 export default function LoansScreen(): ReactElement {
-  return <Screen title="Loans">{null}</Screen>;
+  const styles = useStyles();
+  const { accent, inkSoft } = useColors();
+  return (
+    <Screen title="My Loans">
+      <MembersOnly icon="book-outline" prompt="Sign in to see your loans">
+        {() => (
+          <Tab.Navigator
+            backBehavior="none"
+            screenOptions={{
+              lazy: true,
+              tabBarActiveTintColor: accent,
+              tabBarInactiveTintColor: inkSoft,
+              tabBarStyle: styles.bar,
+              tabBarItemStyle: styles.tab,
+              tabBarLabelStyle: typeScale.label,
+            }}
+          >
+            <Tab.Screen name="CurrentLoans" component={CurrentLoans} options={{ title: 'Current loans' }} />
+            <Tab.Screen name="Reservations" component={Reservations} />
+            <Tab.Screen name="History" component={LoanHistory} />
+          </Tab.Navigator>
+        )}
+      </MembersOnly>
+    </Screen>
+  );
 }
+
+const useStyles = themedStyles((colors) => ({
+  bar: { elevation: 0, boxShadow: 'none', borderBottomWidth: 1, borderColor: colors.line },
+  tab: { paddingHorizontal: space.xs },
+}));

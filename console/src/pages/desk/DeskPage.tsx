@@ -1,6 +1,90 @@
-import type { ReactElement } from 'react';
-import { Page } from '../../components/kit/Page';
+import type { Desk } from '@library/domain/schemas/desk';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Navigate, Route, Routes, useNavigate } from 'react-router';
+import { Options } from '../../components/kit/Filters';
+import { Page, Tabs } from '../../components/kit/Page';
+import { Answered, Empty } from '../../components/kit/States';
+import { useAnswer } from '../../hooks/useAnswer';
+import { useLibraryChoices } from '../../hooks/useLibraryChoices';
+import { CheckInPanel } from './CheckInPanel';
+import { LendPanel } from './LendPanel';
+import { TaskList } from './TaskList';
+
+const REMEMBERED = 'desk-library';
+const TABS = [
+  { to: '/desk', label: 'Lend', key: 'F2' },
+  { to: '/desk/check-in', label: 'Check in', key: 'F4' },
+  { to: '/desk/to-fetch', label: 'To fetch' },
+  { to: '/desk/ready', label: 'Ready' },
+  { to: '/desk/to-clear', label: 'To clear' },
+];
+
+/** Function keys, because a scanner types every other key. */
+function useModeKeys(): void {
+  const navigate = useNavigate();
+  useEffect(() => {
+    const onKey = (event: KeyboardEvent): void => {
+      const tab = TABS.find(({ key }) => key && key === event.key);
+      if (!tab || event.altKey || event.ctrlKey) return;
+      event.preventDefault();
+      void navigate(tab.to);
+    };
+    window.addEventListener('keydown', onKey);
+    return () => window.removeEventListener('keydown', onKey);
+  }, [navigate]);
+}
+
+function LibraryDesk({ libraryId }: { libraryId: string }): ReactElement {
+  const path = `/staff/desk/${libraryId}`;
+  const query = useAnswer<Desk>(path);
+  useModeKeys();
+  return (
+    <>
+      <Tabs label="Desk" tabs={TABS} />
+      <Answered query={query}>
+        {(desk) => (
+          <Routes>
+            <Route index element={<LendPanel path={path} desk={desk} />} />
+            <Route path="check-in" element={<CheckInPanel path={path} />} />
+            {(['to-fetch', 'ready', 'to-clear'] as const).map((list) => (
+              <Route key={list} path={list} element={<TaskList key={list} path={path} list={list} />} />
+            ))}
+            <Route path="*" element={<Navigate to="/desk" replace />} />
+          </Routes>
+        )}
+      </Answered>
+    </>
+  );
+}
 
 export default function DeskPage(): ReactElement {
-  return <Page title="Desk" />;
+  const { own } = useLibraryChoices();
+  const [chosen, setChosen] = useState(() => localStorage.getItem(REMEMBERED));
+  // A wrong library would send copies astray, so someone with several is asked once on each computer.
+  const libraryId = (own.length === 1 ? own[0] : own.find(({ value }) => value === chosen))?.value;
+  return (
+    <Page
+      title="Desk"
+      about="Works with a barcode scanner and the keyboard alone: F2 lends, F4 checks in."
+      actions={
+        <select
+          aria-label="Library"
+          value={libraryId ?? ''}
+          onChange={({ target }) => {
+            localStorage.setItem(REMEMBERED, target.value);
+            setChosen(target.value);
+          }}
+          className="control w-auto max-w-72"
+        >
+          <Options blank={libraryId ? undefined : 'Choose a library'} choices={own} />
+        </select>
+      }
+    >
+      {libraryId ? (
+        <LibraryDesk key={libraryId} libraryId={libraryId} />
+      ) : (
+        <Empty>Choose the library where you are working.</Empty>
+      )}
+    </Page>
+  );
 }

@@ -3,12 +3,14 @@ import { repeatWhileServing } from '../../http/timers';
 import type { Routes } from '../../http/types';
 import { deleteExpiredCardTokens } from '../../repositories/lending/cardTokens';
 import { catchUp } from '../../services/lending/settle';
+import { deskRoutes } from './desk';
 import { loanRoutes } from './loans';
 import { requestRoutes } from './requests';
 import { reservationRoutes } from './reservations';
 
 export const lendingRoutes: Routes = async (app, { region }) => {
-  for (const routes of [loanRoutes, reservationRoutes, requestRoutes]) await app.register(routes, { region });
+  for (const routes of [loanRoutes, reservationRoutes, requestRoutes, deskRoutes])
+    await app.register(routes, { region });
   repeatWhileServing(app, MINUTE_MS, async () => {
     await catchUp(region);
     await deleteExpiredCardTokens(region.db, region.now());

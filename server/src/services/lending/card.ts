@@ -21,9 +21,11 @@ export async function issueCardToken({ db, now }: Region, memberId: string): Pro
 
 /** The member behind a scanned mobile card or a typed member number. */
 export async function memberOfCode({ db, now }: Region, code: string): Promise<MemberRow> {
-  const member = (await findCardMember(db, tokenDigest(code), now())) ?? (await findMemberByNumber(db, code));
+  // The card prints its token in groups, for typing when a scanner fails.
+  const token = code.replaceAll(' ', '');
+  const member = (await findCardMember(db, tokenDigest(token), now())) ?? (await findMemberByNumber(db, code));
   if (member) return member;
-  if (!TOKEN_SHAPE.test(code)) throw new Refusal('not_found', 'unknown_member', `No member has the number ${code}.`);
+  if (!TOKEN_SHAPE.test(token)) throw new Refusal('not_found', 'unknown_member', `No member has the number ${code}.`);
   throw conflict(
     'card_expired',
     `This card code has expired: each lasts ${CARD_TOKEN_SECONDS} seconds, so a screenshot will not do. ` +

@@ -1,7 +1,7 @@
 import { conflict, invalid, notFound } from '@library/domain/errors';
 import { compactIsbn, toIsbn13 } from '@library/domain/isbn';
 import { REQUESTS_PER_MONTH } from '@library/domain/limits';
-import { OPEN_REQUEST_STATES, yearRule } from '@library/domain/requests';
+import { alreadyHeld, OPEN_REQUEST_STATES, yearRule } from '@library/domain/requests';
 import type { IsbnMatch, OwnRequests, PurchaseRequest, RequestDraft } from '@library/domain/schemas/request';
 import { DateTime } from 'luxon';
 import { lockMember } from '../../repositories/lending/locks';
@@ -57,7 +57,7 @@ export function submitRequest(outer: Region, memberId: string, draft: RequestDra
     const book = { title: draft.title, author: draft.author, isbn: draft.isbn ? compactIsbn(draft.isbn) : null };
     const match = book.isbn ? await findIsbnMatch(region.db, comparable(book.isbn)) : undefined;
     if (match?.held) {
-      throw conflict('duplicate_isbn', `The libraries already have “${match.title}”.`, { titleId: match.titleId });
+      throw conflict('duplicate_isbn', alreadyHeld(match.title), { titleId: match.titleId });
     }
     const earlier = await listRequestsOf(region.db, memberId);
     if (leftInMonth(earlier, now) === 0) {

@@ -1,3 +1,4 @@
+import type { WaitingWork } from '@library/domain/schemas/desk';
 import { countOverdue, countTasks } from '../../repositories/lending/deskLists';
 import type { LibraryScope } from '../../repositories/lending/places';
 import { countRequests } from '../../repositories/lending/requests';
@@ -6,14 +7,6 @@ import type { Region } from '../region';
 import { catchUp } from './settle';
 
 export const scopeOf = ({ role, libraryIds }: StaffUser): LibraryScope => (role === 'admin' ? 'all' : libraryIds);
-
-export interface WaitingWork {
-  toFetch: number;
-  ready: number;
-  toClear: number;
-  overdue: number;
-  undecidedRequests: number;
-}
 
 /** The dashboard's lending figures, for the libraries where `staff` works. */
 export async function countWaitingWork(region: Region, staff: StaffUser): Promise<WaitingWork> {
