@@ -2,14 +2,15 @@ import { compactIsbn, toIsbn13 } from '../isbn';
 
 const DIGITS = [...'0123456789'];
 
-const completed = (first12: string): string | undefined =>
+/** Twelve digits with the check digit that makes them an ISBN. */
+export const completeIsbn = (first12: string): string | undefined =>
   DIGITS.map((digit) => first12 + digit).find((isbn) => toIsbn13(isbn));
 
 /** `9.78043902348e+12` has lost a digit to rounding. The check digit restores it when only one ISBN rounds to that. */
 function fromScientific(digits: string): string | null {
   if (digits.length !== 12) return digits.length === 13 ? toIsbn13(digits) : null;
-  const roundedDown = completed(digits);
-  const roundedUp = completed(String(Number(digits) - 1));
+  const roundedDown = completeIsbn(digits);
+  const roundedUp = completeIsbn(String(Number(digits) - 1));
   return roundedDown && Number(roundedDown[12]) <= 5 && Number(roundedUp?.[12]) < 5 ? roundedDown : null;
 }
 

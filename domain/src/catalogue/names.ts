@@ -4,7 +4,12 @@ const UNSPACED_SCRIPTS = /^[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana
 const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.? ?d|m\.?d|inc|ltd|llc)\.?$/i;
 const ROLE = /^(author|editor|eds?|translator|trans|illustrator|ill|narrator|compiler|composer|performer)\.?$/i;
 const DATES = /^((b|d|fl|ca|born|died|active|approximately)\.? ?)*-?\d{3,4}/i;
-const PARTICLES = /^((van|von|de|del|della|der|den|di|da|du|dos|la|le|st\.?|saint|al|el) )+/i;
+const PARTICLES = /^((van|von|de|del|della|der|den|di|da|du|dos|la|le|st\.?|saint) )+/i;
+/** Authors with one name, which in `Plato, Desmond Lee` is not a surname. */
+const SINGLE_NAMES = new Set(
+  `aeschylus aesop anonymous aristophanes aristotle clamp colette confucius euripides hergé herodotus homer molière ovid
+  plato plutarch rumi saki sappho sophocles stendhal thucydides unknown various virgil voltaire`.split(/\s+/),
+);
 
 /** Drops the full stop that ends a catalogue field, but not that of an initial, an abbreviation or an ellipsis. */
 export function withoutFinalStop(text: string): string {
@@ -17,7 +22,7 @@ function nameParts(name: string): string[] {
   return name
     .replace(/\([^()]*\)/g, '')
     .split(/[,،，]/)
-    .map((part) => part.trim())
+    .map((part) => part.trim().replace(/\s+/g, ' '))
     .filter((part, place) => part && !(place && (DATES.test(part) || ROLE.test(part))));
 }
 
@@ -35,6 +40,8 @@ function isInverted(text: string): boolean {
   const [family = '', given, ...others] = nameParts(text).filter((part) => !SUFFIX.test(part));
   if (given === undefined || others.length) return given === undefined;
   if (UNSPACED_SCRIPTS.test(text)) return family.length === 1;
+  if (UNSPACED_SCRIPTS.test(given)) return false;
+  if ([family, given].some((part) => SINGLE_NAMES.has(part.toLowerCase())) && /\s/.test(family + given)) return false;
   const hasDates = text.split(',').some((part) => DATES.test(part.trim()));
   const surname = family.replace(PARTICLES, '');
   const endsInInitial = /(^|[\s.])\p{Lu}\.?$/u.test(given);

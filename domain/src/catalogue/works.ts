@@ -9,6 +9,7 @@ export interface WorkFacts {
   volume: string;
   author: string;
   language: string;
+  series: string;
   medium: Medium;
 }
 
@@ -20,6 +21,9 @@ const VOLUME_ENDING = new RegExp(`[,.]? (${VOLUME_WORD}\\d+)$`, 'i');
 /** Subtitles that name only the kind of book. */
 const EMPTY_SUBTITLE =
   /^((an?|un|una|ein) )?(novel|novella|memoir|thriller|mystery|romance|story|roman|novela|romanzo|роман)$|^(\S+ )?(장편 ?)?소설$/;
+/** Subtitles that name a part or an adaptation, and so conflict even with a blank one. */
+const SEPARATING_SUBTITLE =
+  /\b(graphic novel|the play|screenplay|guide|companion|(part|vol|volume|book|level) (\d+|[ivx]+|one|two|three|four|five))\b|^[\d ]+$/;
 
 /** `Vol. 03` gives `3`. Anything but a plain number stays as it is. */
 export function plainVolume(volume: string): string {
@@ -34,10 +38,12 @@ function comparedParts(facts: WorkFacts): { main: string; subtitle: string; volu
   const [head = '', ...rest] = facts.title.split(SUBTITLE_MARK);
   const ending = facts.volume ? null : VOLUME_ENDING.exec(head);
   const subtitles = [...rest, ...facts.subtitle.split(SUBTITLE_MARK)].map((part) => foldText(part).replace(/^or /, ''));
+  const subtitle = subtitles.filter((part) => part && !EMPTY_SUBTITLE.test(part)).join(' ');
+  const part = SEPARATING_SUBTITLE.exec(subtitle)?.[0] ?? '';
   return {
     main: squeezed(head.slice(0, ending?.index).replace(/, the$/i, '')),
-    subtitle: squeezed(subtitles.filter((part) => part && !EMPTY_SUBTITLE.test(part)).join(' ')),
-    volume: squeezed(plainVolume(ending?.[1] ?? facts.volume)),
+    subtitle: squeezed(subtitle),
+    volume: squeezed(plainVolume(ending?.[1] ?? (facts.volume || part))),
   };
 }
 
@@ -49,6 +55,8 @@ export interface WorkSignature {
   volume: string;
   subtitle: string;
   language: string;
+  /** A numbered place in a series, such as `Discworld, #3`. */
+  instalment: string;
 }
 
 export function workSignature(facts: WorkFacts): WorkSignature {
@@ -63,10 +71,16 @@ export function workSignature(facts: WorkFacts): WorkSignature {
     volume,
     subtitle,
     language: facts.language.split('-')[0]!.toLowerCase(),
+    instalment: facts.series.includes('#') ? squeezed(facts.series) : '',
   };
 }
 
-const conflict = (one: string, other: string): boolean => one !== other && one !== '' && other !== '';
+const TELLING = ['subtitle', 'language', 'instalment'] as const;
+
+/** A blank conflicts with nothing. */
+export function conflicts(one: WorkSignature, other: WorkSignature): boolean {
+  return TELLING.some((part) => one[part] && other[part] && one[part] !== other[part]);
+}
 
 /**
  * The work that a title joins, given the titles that have its key, oldest first; undefined for a work of its own. It
@@ -81,11 +95,10 @@ export function chooseWork(
   const scores = new Map<string, number>();
   const barred = new Set<string>();
   for (const { workId, signature } of others) {
-    if (conflict(title.subtitle, signature.subtitle) || conflict(title.language, signature.language))
-      barred.add(workId);
+    if (conflicts(title, signature)) barred.add(workId);
     const score = (title.subtitle === signature.subtitle ? 2 : 0) + (title.language === signature.language ? 1 : 0);
     // An exact match stands even in a work that staff joined across languages or subtitles.
-    if (score === exact) return workId;
+    if (score === exact && !conflicts(title, signature)) return workId;
     scores.set(workId, Math.max(score, scores.get(workId) ?? 0));
   }
   const [best, next] = [...scores].filter(([workId]) => !barred.has(workId)).sort((a, b) => b[1] - a[1]);

@@ -17,7 +17,7 @@ export function findTitleRow(db: Db, id: string): Promise<TitleRow | undefined> 
 
 /** Holds off loans and reservations of the title until the transaction ends. */
 export function lockTitleRow(db: Db, id: string): Promise<TitleRow | undefined> {
-  return db.selectFrom('titles').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+  return db.selectFrom('titles').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 }
 
 /** Oldest first, and those that staff split off last. */

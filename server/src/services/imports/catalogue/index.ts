@@ -1,4 +1,5 @@
 import { refreshStatistics, setImportedLoans } from '../../../repositories/catalogue/bulk';
+import { flushIndexing } from '../../../repositories/searchChanges';
 import type { Importer, ImportRun } from '../importer';
 import { Branches } from './branches';
 import { CATALOGUE_COLUMNS, type CatalogueColumn } from './columns';
@@ -24,32 +25,40 @@ async function saveLoans(run: Run, { loans }: Memory, batchSize: number): Promis
   }
 }
 
+async function importEntries(run: Run, branches: Branches): Promise<void> {
+  const batchSize = BATCH_SIZE[run.region.settings.databaseUrl ? 'postgres' : 'embedded'];
+  const memory: Memory = { listed: new Map(), loans: new Map() };
+  const save = async (entries: Entry[]): Promise<void> => {
+    const outcomes = await run.write((region) => saveEntries(region, entries, branches, memory));
+    for (const outcome of outcomes) run.count(outcome);
+    for (const { at, warnings } of entries) for (const warning of warnings) run.warn(at, warning);
+  };
+
+  // The next batch is read while the database works on this one, whose failure is heard at the next `await`.
+  let saving: Promise<void> | undefined;
+  try {
+    for await (const entries of readEntries(run, batchSize)) {
+      await saving;
+      saving = save(entries);
+      saving.catch(() => {});
+    }
+  } finally {
+    await saving;
+  }
+  await saveLoans(run, memory, batchSize);
+}
+
 export const catalogueImporter: Importer<CatalogueColumn> = {
   kind: 'catalogue',
   columns: CATALOGUE_COLUMNS,
   async run(run) {
     const { region, options, report } = run;
-    const batchSize = BATCH_SIZE[region.settings.databaseUrl ? 'postgres' : 'embedded'];
     const branches = await Branches.load(region, options.branches);
-    const memory: Memory = { listed: new Map(), loans: new Map() };
-    const save = async (entries: Entry[]): Promise<void> => {
-      for (const outcome of await run.write((inside) => saveEntries(inside, entries, branches, memory)))
-        run.count(outcome);
-      for (const { at, warnings } of entries) for (const warning of warnings) run.warn(at, warning);
-    };
-
-    // The next batch is read while the database works on this one.
-    let saving: Promise<void> | undefined;
     try {
-      for await (const entries of readEntries(run, batchSize)) {
-        await saving;
-        saving = save(entries);
-        saving.catch(() => {});
-      }
+      await importEntries(run, branches);
     } finally {
-      await saving;
+      if (!options.dryRun) await flushIndexing(region.db);
     }
-    await saveLoans(run, memory, batchSize);
     report.warnings.unshift(...branches.warnings());
     if (!options.dryRun && report.created >= LARGE_CHANGE) await refreshStatistics(region.db);
   },

@@ -1,4 +1,4 @@
-import type { WorkSignature } from '@library/domain/catalogue/works';
+import { conflicts, type WorkSignature } from '@library/domain/catalogue/works';
 import { foldText } from '@library/domain/text/fold';
 import type { KnownTitle } from '../../../repositories/catalogue/bulk';
 import { isBlank, type TitleField } from '../../catalogue/fields';
@@ -46,7 +46,8 @@ function likeness(entry: Entry, signature: WorkSignature, candidate: Candidate, 
   // The books of a set can share an ISBN, so it never stands alone either.
   if (sameIsbn && sameTitle && (sameSubtitle || !met)) return sameSubtitle ? 21 : 20;
   if (sameIsbn) return sameAuthor && signature.volume === stored.volume && !met ? 10 : NO_MATCH;
-  return sameKey && sameSubtitle ? editionAgreement(entry, candidate, signature.author !== '') : NO_MATCH;
+  const sameBook = sameKey && sameSubtitle && (row.editedFields.length > 0 || !conflicts(signature, stored));
+  return sameBook ? editionAgreement(entry, candidate, signature.author !== '') : NO_MATCH;
 }
 
 /** The stored title that an entry describes, if any. Among equals, the first. */

@@ -30,7 +30,7 @@ export async function saveEntries(
   branches: Branches,
   memory: Memory,
 ): Promise<Outcome[]> {
-  await bulk.preferIndexes(db);
+  await bulk.beginBatch(db);
   const signatures = entries.map(({ fields }) => workSignature(fields));
   const known = await bulk.findKnownTitles(db, {
     keys: signatures.map(({ key }) => key),
