@@ -6,7 +6,6 @@ import type { Routes } from '../../http/types';
 import { findPlace } from '../../repositories/lending/places';
 import { requireLibrary } from '../../services/accounts/staffScope';
 import { checkIn, describeDesk, deskTasks, lendCopy, openBorrower } from '../../services/lending/desk';
-import { countWaitingWork } from '../../services/lending/waitingWork';
 
 const tags = ['Desk'];
 const config = { access: 'staff' } as const;
@@ -21,15 +20,6 @@ export const deskRoutes: Routes = async (app, { region }) => {
       if (!address.success || !(await findPlace(region.db, address.data.id))) throw notFound('That library');
     },
   };
-
-  app.get(
-    '/staff/waiting-work',
-    {
-      config,
-      schema: { tags, summary: "What waits at one's own libraries", response: { 200: schemas.waitingWorkSchema } },
-    },
-    ({ staff }) => countWaitingWork(region, staff),
-  );
 
   app.get(
     '/staff/desk/:id',
