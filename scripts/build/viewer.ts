@@ -10,7 +10,8 @@ const MAX_GZIPPED_BYTES = 40_000;
 const TARGET = ['safari16', 'chrome105'];
 
 /** The Readium CSS settings that the engine uses. Rules for the others would only slow every style lookup. */
-const SETTINGS = /__(fontSize|fontFamily|lineHeight|bodyHyphens|(background|text|link|selection\w+)Color)$|deprecatedFontSize/;
+const SETTINGS =
+  /__(fontSize|fontFamily|lineHeight|bodyHyphens|(background|text|link|selection\w+)Color)$|deprecatedFontSize/;
 
 const FACES = {
   serif: { name: 'literata', family: 'Literata', fallback: 'serif' },
@@ -46,7 +47,12 @@ async function faceFiles(name: string): Promise<object[]> {
     for (const weight of ['400', '700']) {
       for (const style of ['normal', 'italic']) {
         const font = await readFile(resolve(`@fontsource/${name}/files/${name}-${subset}-${weight}-${style}.woff2`));
-        files.push({ weight, style, unicodeRange: ranges[subset], url: `data:font/woff2;base64,${font.toString('base64')}` });
+        files.push({
+          weight,
+          style,
+          unicodeRange: ranges[subset],
+          url: `data:font/woff2;base64,${font.toString('base64')}`,
+        });
       }
     }
   }

@@ -30,7 +30,12 @@ const clamp = (value: number, least: number, most: number): number => Math.min(M
 export function gripOf(fingers: Point[]): Grip | null {
   const [a, b = a] = fingers;
   if (!a || !b) return null;
-  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2, fingers: fingers.length, span: Math.hypot(a.x - b.x, a.y - b.y) || 1 };
+  return {
+    x: (a.x + b.x) / 2,
+    y: (a.y + b.y) / 2,
+    fingers: fingers.length,
+    span: Math.hypot(a.x - b.x, a.y - b.y) || 1,
+  };
 }
 
 /** Keeps what was under the fingers under them, without letting an edge into view. */

@@ -34,7 +34,9 @@ export function PageHost({ folderUrl, onEvent, ref }: PageHostProps): ReactEleme
       allowFileAccess
       // An address outside this list would be handed to the browser unasked. Listing all lets the next line refuse it.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank' || (url.startsWith('file:') && url.endsWith(`/${PAGE_NAME}`))}
+      onShouldStartLoadWithRequest={({ url }) =>
+        url === 'about:blank' || (url.startsWith('file:') && url.endsWith(`/${PAGE_NAME}`))
+      }
       onMessage={({ nativeEvent }) => onEvent(JSON.parse(nativeEvent.data))}
       onError={() => onEvent({ type: 'failed' })}
       onContentProcessDidTerminate={restart}

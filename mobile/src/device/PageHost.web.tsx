@@ -36,5 +36,11 @@ export function PageHost({ onEvent, ref }: PageHostProps): ReactElement {
   }, []);
 
   // A frame whose colour scheme differs from its document's would be painted white.
-  return <iframe ref={frame} title="Book" style={{ flex: 1, minHeight: 0, width: '100%', border: 0, colorScheme: 'light' }} />;
+  return (
+    <iframe
+      ref={frame}
+      title="Book"
+      style={{ flex: 1, minHeight: 0, width: '100%', border: 0, colorScheme: 'light' }}
+    />
+  );
 }

@@ -16,7 +16,19 @@ export const READING_THEMES = {
     line: '#E3D3B3',
     lineStrong: '#CDB991',
   },
-  dark: { ...lamplight, page: '#232120', card: '#2C2A28', field: '#353230', idle: '#3A3735', line: '#3A3735', lineStrong: '#524E4A', tint: '#3D3315', ink: '#E4DFD7', inkSoft: '#BDB7AE', inkFaint: '#ABA59C' },
+  dark: {
+    ...lamplight,
+    page: '#232120',
+    card: '#2C2A28',
+    field: '#353230',
+    idle: '#3A3735',
+    line: '#3A3735',
+    lineStrong: '#524E4A',
+    tint: '#3D3315',
+    ink: '#E4DFD7',
+    inkSoft: '#BDB7AE',
+    inkFaint: '#ABA59C',
+  },
   black: { ...lamplight, page: '#000000', card: '#161616', ink: '#CFCCC6' },
 } satisfies Record<string, Palette>;
 

@@ -12,7 +12,17 @@ const PARTS_AT_ONCE = 16;
 
 /** Soft hyphens, joiners, accents written apart, Hebrew points and Arabic vowels: a query need not spell them. */
 const SILENT = '\\u00ad\\u200b-\\u200f\\u2060\\ufeff\\u0640\\p{Mn}';
-const LOOKALIKES: Record<string, string> = { '‘': "'", '’': "'", '“': '"', '”': '"', '‐': '-', '‑': '-', '–': '-', '—': '-', ς: 'σ' };
+const LOOKALIKES: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '‐': '-',
+  '‑': '-',
+  '–': '-',
+  '—': '-',
+  ς: 'σ',
+};
 
 export interface Hit extends Passage {
   before: string;

@@ -17,7 +17,9 @@ export function plainMarkup(markup: string): string {
     .replace(/<(rt|rp|annotation|annotation-xml)\b[^]*?<\/\1>/g, '')
     .replace(/<(math|svg)\b[^]*?<\/\1>/g, (whole) => {
       const picture = /<image\b[^>]*href="([^"]*)"/.exec(whole);
-      return picture ? `<img src="${picture[1]}"/>` : (/ alttext="([^"]*)"/.exec(whole)?.[1] ?? whole.replace(TAG, ' '));
+      return picture
+        ? `<img src="${picture[1]}"/>`
+        : (/ alttext="([^"]*)"/.exec(whole)?.[1] ?? whole.replace(TAG, ' '));
     });
 }
 

@@ -91,9 +91,9 @@ export function startEngine(document: Document, post: (event: EngineEvent) => vo
     switch (command.type) {
       case 'open':
         pager = new Pager(command.book, command.at, sections, (report) => {
- setZoom(UNZOOMED);
- post({ type: 'page', ...report });
-});
+          setZoom(UNZOOMED);
+          post({ type: 'page', ...report });
+        });
         return receive({ type: 'look', look: command.look });
       case 'look':
         look = command.look;

@@ -39,7 +39,10 @@ export function fitToPage(document: Document, vertical: boolean): void {
   for (const wide of all('table, math').filter(sticksOut)) {
     if (wide.closest(`[${SCROLLS}]`)) continue;
     const box = document.createElement('viewer-box');
-    box.setAttribute(SCROLLS, getStyle(wide).display.startsWith('inline') || getStyle(wide).display === 'math' ? 'inline' : '');
+    box.setAttribute(
+      SCROLLS,
+      getStyle(wide).display.startsWith('inline') || getStyle(wide).display === 'math' ? 'inline' : '',
+    );
     box.tabIndex = 0;
     wide.replaceWith(box);
     box.append(wide);
@@ -48,7 +51,9 @@ export function fitToPage(document: Document, vertical: boolean): void {
 
   const pageDepth = vertical ? root.clientWidth : root.clientHeight;
   const unbroken = (element: Element): boolean =>
-    [...element.getClientRects()].some((box) => (vertical ? box.right < 0 || box.left < -SLACK : box.bottom > pageDepth + SLACK));
+    [...element.getClientRects()].some((box) =>
+      vertical ? box.right < 0 || box.left < -SLACK : box.bottom > pageDepth + SLACK,
+    );
   const misfits = all(`:not([${SCROLLS}], [${SCROLLS}] *, svg *, math *)`).filter(
     (element) => !isPlacedAside(element) && (sticksOut(element) || unbroken(element)),
   );

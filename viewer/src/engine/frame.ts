@@ -68,7 +68,8 @@ export class Frame {
       part.fixed ? [FIXED, ...own] : [BEFORE, ...(own.length ? own : [UNSTYLED]), AFTER],
     );
     for (const name of this.root.getAttributeNames()) this.root.removeAttribute(name);
-    for (const attribute of parsed.documentElement.attributes) this.root.setAttributeNode(attribute.cloneNode() as Attr);
+    for (const attribute of parsed.documentElement.attributes)
+      this.root.setAttributeNode(attribute.cloneNode() as Attr);
     this.document.body.replaceWith(parsed.body);
     this.part = number;
     this.index = new TextIndex(this.document.body);

@@ -6,7 +6,9 @@ const REACH = 12;
 const LEAST_PICTURE = 48;
 
 const touches = (boxes: DOMRectList, { clientX: x, clientY: y }: MouseEvent, reach = 0): boolean =>
-  [...boxes].some((box) => x >= box.left - reach && x <= box.right + reach && y >= box.top - reach && y <= box.bottom + reach);
+  [...boxes].some(
+    (box) => x >= box.left - reach && x <= box.right + reach && y >= box.top - reach && y <= box.bottom + reach,
+  );
 
 const hrefOf = (element: Element): string | null => element.getAttribute('href') ?? element.getAttribute('xlink:href');
 
@@ -14,7 +16,9 @@ const hrefOf = (element: Element): string | null => element.getAttribute('href')
 export function linkOrMarkAt(frame: Frame, event: MouseEvent): EngineEvent | undefined {
   const link =
     (event.target as Element).closest('a[*|href], area[href]') ??
-    [...frame.document.querySelectorAll('a[href^="note-"]')].find((note) => touches(note.getClientRects(), event, REACH));
+    [...frame.document.querySelectorAll('a[href^="note-"]')].find((note) =>
+      touches(note.getClientRects(), event, REACH),
+    );
   if (link) return { type: 'link', href: hrefOf(link)! };
   const mark = frame.marks.find(({ range }) => touches(range.getClientRects(), event));
   return mark && { type: 'markTap', id: mark.id };

@@ -35,7 +35,8 @@ export class TextIndex {
   atomAt(offset: number, pictures = 0): number {
     const { atoms } = this;
     let index = firstPassing(atoms.length, (at) => atoms[at]!.offset + (atoms[at]!.length || 1) > offset);
-    for (let left = pictures; left > 0 && atoms[index]?.length === 0 && atoms[index]!.offset === offset; left--) index++;
+    for (let left = pictures; left > 0 && atoms[index]?.length === 0 && atoms[index]!.offset === offset; left--)
+      index++;
     return index;
   }
 

@@ -60,7 +60,12 @@ function SizeStepper({ fontSize }: { fontSize: number }): ReactElement {
   const [smaller, larger] = [-1, 1].map((step) => sizes[sizes.indexOf(fontSize) + step]);
   return (
     <View style={styles.stepper}>
-      <IconButton icon="remove" label="Smaller text" disabled={!smaller} onPress={() => change({ fontSize: smaller })} />
+      <IconButton
+        icon="remove"
+        label="Smaller text"
+        disabled={!smaller}
+        onPress={() => change({ fontSize: smaller })}
+      />
       <View role="img" aria-label={`Text size ${fontSize}`} style={styles.steps}>
         {sizes.map((size) => (
           <View key={size} style={[styles.step, { height: size / 2 }, size <= fontSize && styles.reached]} />
@@ -96,14 +101,30 @@ export function AppearanceSheet({ fixed, onClose }: { fixed: boolean; onClose: (
             <SizeStepper fontSize={settings.fontSize} />
           </Setting>
           {!textView &&
-            choice('Font', { serif: 'Serif', sans: 'Sans', legible: 'Legible', publisher: 'Original' }, settings.face, (face) => change({ face }))}
-          {choice('Spacing', { tight: 'Tight', normal: 'Normal', loose: 'Loose' }, settings.spacing, (spacing) => change({ spacing }))}
-          {choice('Margins', { narrow: 'Narrow', normal: 'Medium', wide: 'Wide' }, settings.margins, (margins) => change({ margins }))}
+            choice(
+              'Font',
+              { serif: 'Serif', sans: 'Sans', legible: 'Legible', publisher: 'Original' },
+              settings.face,
+              (face) => change({ face }),
+            )}
+          {choice('Spacing', { tight: 'Tight', normal: 'Normal', loose: 'Loose' }, settings.spacing, (spacing) =>
+            change({ spacing }),
+          )}
+          {choice('Margins', { narrow: 'Narrow', normal: 'Medium', wide: 'Wide' }, settings.margins, (margins) =>
+            change({ margins }),
+          )}
           {!textView &&
-            choice('Lines', { ragged: 'Ragged', justified: 'Justified' }, settings.justify ? 'justified' : 'ragged', (lines) => change({ justify: lines === 'justified' }))}
+            choice(
+              'Lines',
+              { ragged: 'Ragged', justified: 'Justified' },
+              settings.justify ? 'justified' : 'ragged',
+              (lines) => change({ justify: lines === 'justified' }),
+            )}
         </>
       )}
-      {choice('View', { pages: 'Pages', text: 'Scrolling text' }, textView ? 'text' : 'pages', (view) => change({ view }))}
+      {choice('View', { pages: 'Pages', text: 'Scrolling text' }, textView ? 'text' : 'pages', (view) =>
+        change({ view }),
+      )}
     </Sheet>
   );
 }
@@ -119,7 +140,13 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.lineStrong,
   },
   chosenTile: { borderColor: colors.accent, boxShadow: `0 0 0 2px ${colors.accent}` },
-  setting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginBottom: -space.xs },
+  setting: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginBottom: -space.xs,
+  },
   name: { minWidth: 56 },
   control: { flexGrow: 1, flexBasis: 250 },
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.panel, backgroundColor: colors.field },

@@ -35,14 +35,23 @@ export function TopBar({ book, place, onLeave, onOpen }: TopBarProps): ReactElem
       <IconButton icon="list-outline" label="Contents" ink="inkFaint" onPress={() => onOpen({ kind: 'contents' })} />
       <View style={styles.middle}>
         {wayBack ? (
-          <Chip icon="arrow-undo" label={`Return to ${percentOf(book.map.fractionOf(wayBack))}%`} onPress={place.goBack} />
+          <Chip
+            icon="arrow-undo"
+            label={`Return to ${percentOf(book.map.fractionOf(wayBack))}%`}
+            onPress={place.goBack}
+          />
         ) : (
           <Text kind="chip" ink="inkFaint" heading={1} {...BAR_TEXT}>
             {book.map.chapterAt(place.spot)?.label ?? book.manifest.title}
           </Text>
         )}
       </View>
-      <IconButton icon="text-outline" label="Appearance" ink="inkFaint" onPress={() => onOpen({ kind: 'appearance' })} />
+      <IconButton
+        icon="text-outline"
+        label="Appearance"
+        ink="inkFaint"
+        onPress={() => onOpen({ kind: 'appearance' })}
+      />
       <IconButton
         icon={marked ? 'bookmark' : 'bookmark-outline'}
         label={marked ? 'Remove bookmark' : 'Add bookmark'}
@@ -87,7 +96,12 @@ export function BottomBar({ book: { manifest }, place, controls, onControls }: B
   return (
     <View style={styles.bar}>
       {pageButton(-1)}
-      <Tap aria-label={`Reading controls. ${progress}`} aria-expanded={controls} onPress={onControls} style={styles.middle}>
+      <Tap
+        aria-label={`Reading controls. ${progress}`}
+        aria-expanded={controls}
+        onPress={onControls}
+        style={styles.middle}
+      >
         <Text kind="meta" ink="inkFaint" {...BAR_TEXT}>
           {progress}
         </Text>

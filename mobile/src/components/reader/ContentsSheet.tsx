@@ -33,7 +33,9 @@ function Bookmarks({ book, onJump }: ListProps): ReactElement {
       data={bookmarks}
       renderItem={({ item }) => {
         const spot = toSpot(book.manifest, book.map, item);
-        const remove = <IconButton icon="trash-outline" label="Delete bookmark" onPress={() => removeBookmarks(book, [item])} />;
+        const remove = (
+          <IconButton icon="trash-outline" label="Delete bookmark" onPress={() => removeBookmarks(book, [item])} />
+        );
         return (
           <PlaceRow book={book} spot={spot} action={remove} onPress={() => onJump(spot)}>
             <Text numberOfLines={2}>{tidy(item.text.highlight).trim() || 'A page without words'}</Text>
@@ -47,7 +49,13 @@ function Bookmarks({ book, onJump }: ListProps): ReactElement {
 function Highlights({ book, onJump }: ListProps): ReactElement {
   const highlights = book.useReading((reading) => reading.highlights);
   if (!highlights.length)
-    return <Empty icon="create-outline" title="No highlights yet" message="Select some words on a page, then pick a colour." />;
+    return (
+      <Empty
+        icon="create-outline"
+        title="No highlights yet"
+        message="Select some words on a page, then pick a colour."
+      />
+    );
   return (
     <FlashList
       data={highlights}

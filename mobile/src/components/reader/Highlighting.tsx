@@ -14,7 +14,13 @@ import { Tap } from '../kit/Tap';
 import { Text } from '../kit/Text';
 import { BAR_HEIGHT } from './Bars';
 
-function Swatches({ chosen, onChoose }: { chosen?: Highlighter; onChoose: (color: Highlighter) => void }): ReactElement {
+function Swatches({
+  chosen,
+  onChoose,
+}: {
+  chosen?: Highlighter;
+  onChoose: (color: Highlighter) => void;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.swatches}>
@@ -34,7 +40,11 @@ function Swatches({ chosen, onChoose }: { chosen?: Highlighter; onChoose: (color
 }
 
 /** Takes the running foot's place while text is selected, so it covers neither the text nor the system's own menu. */
-export function SelectionBar({ onHighlight }: { onHighlight: (color: Highlighter, withNote: boolean) => void }): ReactElement {
+export function SelectionBar({
+  onHighlight,
+}: {
+  onHighlight: (color: Highlighter, withNote: boolean) => void;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View role="toolbar" aria-label="Selected text" style={styles.bar}>
@@ -77,7 +87,12 @@ export function HighlightSheet({ book, id, writing, onClose }: SheetProps): Reac
       onClose={onClose}
       footer={
         <>
-          <Button look="danger" label="Remove" onPress={highlight.note ? () => setAsking(true) : remove} style={styles.grow} />
+          <Button
+            look="danger"
+            label="Remove"
+            onPress={highlight.note ? () => setAsking(true) : remove}
+            style={styles.grow}
+          />
           <Button label="Done" onPress={onClose} style={styles.grow} />
         </>
       }

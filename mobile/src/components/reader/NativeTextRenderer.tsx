@@ -17,14 +17,25 @@ const Block = memo(function Block({ html, width }: { html: string; width: number
 });
 
 /** A book's markup as native text, in the reader's type and none of the publisher's. */
-export default function NativeTextRenderer({ blocks, width, type, onLink, onBlockLayout }: NativeTextProps): ReactElement {
+export default function NativeTextRenderer({
+  blocks,
+  width,
+  type,
+  onLink,
+  onBlockLayout,
+}: NativeTextProps): ReactElement {
   const { fontSize, lineHeight, ink, link, rtl } = type;
   const follow = useRef(onLink);
   follow.current = onLink;
   const config = useMemo(() => {
     const sized = (scale: number): object => ({ fontSize: fontSize * scale, lineHeight: fontSize * scale * 1.3 });
     return {
-      baseStyle: { color: ink, fontSize, lineHeight: fontSize * lineHeight, textAlign: rtl ? ('right' as const) : undefined },
+      baseStyle: {
+        color: ink,
+        fontSize,
+        lineHeight: fontSize * lineHeight,
+        textAlign: rtl ? ('right' as const) : undefined,
+      },
       tagsStyles: {
         a: { color: link, textDecorationColor: link },
         p: { marginTop: 0, marginBottom: fontSize * 0.75 },
@@ -38,7 +49,9 @@ export default function NativeTextRenderer({ blocks, width, type, onLink, onBloc
   }, [fontSize, lineHeight, ink, link, rtl]);
   // The renderer makes each `href` absolute, so the book's own is taken from the attributes.
   const renderersProps = useMemo(
-    () => ({ a: { onPress: (_event: unknown, _url: string, { href }: Record<string, string>) => follow.current(href!) } }),
+    () => ({
+      a: { onPress: (_event: unknown, _url: string, { href }: Record<string, string>) => follow.current(href!) },
+    }),
     [],
   );
 

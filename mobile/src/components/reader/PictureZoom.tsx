@@ -10,7 +10,15 @@ import { IconButton } from '../kit/Button';
 const ZOOM_STEP = 2;
 
 /** A picture on the whole screen, to pinch and drag. */
-export function PictureZoom({ url, label, onClose }: { url: string; label: string; onClose: () => void }): ReactElement {
+export function PictureZoom({
+  url,
+  label,
+  onClose,
+}: {
+  url: string;
+  label: string;
+  onClose: () => void;
+}): ReactElement {
   const screen = useWindowDimensions();
   const { top, bottom, right } = useSafeAreaInsets();
   const [proportion, setProportion] = useState(1);
@@ -41,7 +49,9 @@ export function PictureZoom({ url, label, onClose }: { url: string; label: strin
         onResponderMove={take}
         onResponderEnd={() => (grip.current = null)}
       >
-        <View style={[styles.moved, { transform: [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }] }]}>
+        <View
+          style={[styles.moved, { transform: [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }] }]}
+        >
           <Image
             source={{ uri: url }}
             accessibilityLabel={label || 'Picture from the book'}

@@ -84,7 +84,14 @@ export function ReadingDesk({ book, onFail }: { book: OpenBook; onFail: () => vo
       <View style={styles.fill}>
         {textView ? (
           <Suspense fallback={<Loading />}>
-            <TextView ref={place.view} book={book} at={place.spot} onShow={place.onShow} onLink={onLink} onFail={onFail} />
+            <TextView
+              ref={place.view}
+              book={book}
+              at={place.spot}
+              onShow={place.onShow}
+              onLink={onLink}
+              onFail={onFail}
+            />
           </Suspense>
         ) : (
           <PagedView ref={place.view} book={book} at={place.spot} marks={marks} onEvent={onEvent} />
@@ -98,7 +105,13 @@ export function ReadingDesk({ book, onFail }: { book: OpenBook; onFail: () => vo
       )}
       {overlay && (
         <Suspense>
-          <Overlays {...{ overlay, book, search }} at={place.spot} onJump={jump} onLink={onLink} onClose={() => open()} />
+          <Overlays
+            {...{ overlay, book, search }}
+            at={place.spot}
+            onJump={jump}
+            onLink={onLink}
+            onClose={() => open()}
+          />
         </Suspense>
       )}
     </View>

@@ -60,7 +60,11 @@ export function SearchSheet({ book, search, onJump, onClose }: Props): ReactElem
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           renderItem={({ item: { part, start, end, before, match, after } }) => (
-            <PlaceRow book={book} spot={{ part, offset: start }} onPress={() => onJump({ part, offset: start }, { part, start, end })}>
+            <PlaceRow
+              book={book}
+              spot={{ part, offset: start }}
+              onPress={() => onJump({ part, offset: start }, { part, start, end })}
+            >
               <Text numberOfLines={3}>
                 {before}
                 <Text style={styles.match}>{match}</Text>

@@ -1,7 +1,16 @@
 import { firstPassing } from '@library/viewer/book/map';
 import { blocksOf, bodyOf, plainMarkup, textOf } from '@library/viewer/book/text';
 import { SNIPPET_LENGTH, type Spot, type Step } from '@library/viewer/protocol';
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useMarkup } from '../../hooks/reader/useMarkup';
 import { useNativeType } from '../../hooks/reader/useNativeType';
@@ -75,7 +84,10 @@ export function TextView({ book, at, onShow, onLink, onFail, ref }: Props): Reac
   const arrive = useEffectEvent(() => {
     if (html === null) onFail();
     if (!html) return;
-    now.current.block = Math.max(firstPassing(blocks.length, (index) => blocks[index]!.offset > aim.spot.offset) - 1, 0);
+    now.current.block = Math.max(
+      firstPassing(blocks.length, (index) => blocks[index]!.offset > aim.spot.offset) - 1,
+      0,
+    );
     pin();
     report({ part, offset: aim.spot.offset, pictures: aim.spot.pictures }, aim.cause);
   });

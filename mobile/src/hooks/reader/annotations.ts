@@ -11,7 +11,11 @@ export const LONGEST_NOTE = 2000;
 
 const byPlace = (a: Locator, b: Locator): number => a.locations.totalProgression - b.locations.totalProgression;
 
-export function bookmarksShowing({ manifest, map }: OpenBook, bookmarks: Locator[], { first, next }: Showing): Locator[] {
+export function bookmarksShowing(
+  { manifest, map }: OpenBook,
+  bookmarks: Locator[],
+  { first, next }: Showing,
+): Locator[] {
   return bookmarks.filter((bookmark) => {
     const spot = toSpot(manifest, map, bookmark);
     return compareSpots(first, spot) <= 0 && compareSpots(spot, next) < 0;
