@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 /** A search as its link spells it: the parameters of `GET /search`, several values of one joined by `|`. */
 export type SearchParams = Partial<
@@ -13,6 +13,8 @@ export type TabParams = {
   Account: undefined;
 };
 
+export type LoansTabParams = Record<'CurrentLoans' | 'Reservations' | 'History', undefined>;
+
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Title: { id: string };
@@ -21,7 +23,7 @@ export type StackParams = {
   SignIn: undefined;
   Library: { id: string };
   Map: { library?: string } | undefined;
-  Loans: { tab?: 'current' | 'reservations' | 'history' } | undefined;
+  Loans: NavigatorScreenParams<LoansTabParams> | undefined;
   Card: undefined;
   Requests: undefined;
   NewRequest: Partial<Record<'isbn' | 'title' | 'author' | 'publisher' | 'year', string>> | undefined;
@@ -32,7 +34,7 @@ export type StackParams = {
 };
 
 export interface ScreenProps<Name extends keyof (StackParams & TabParams)> {
-  route: { params: (StackParams & TabParams)[Name] };
+  route: RouteProp<StackParams & TabParams, Name>;
 }
 
 declare global {

@@ -17,7 +17,7 @@ export const linking: LinkingOptions<StackParams> = {
       SignIn: 'sign-in',
       Library: 'libraries/:id',
       Map: 'map',
-      Loans: 'loans',
+      Loans: { path: 'loans', screens: { CurrentLoans: '', Reservations: 'reservations', History: 'history' } },
       Card: 'card',
       Requests: 'requests',
       NewRequest: 'requests/new',

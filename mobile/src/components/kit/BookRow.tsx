@@ -8,6 +8,8 @@ import { Text } from './Text';
 interface Props {
   book: { title: string; author: string; coverUrl: string | null };
   onPress: () => void;
+  /** Replaces the title's line. */
+  heading?: string;
   /** Replaces the author's line. */
   byline?: string;
   localCoverUri?: string;
@@ -20,6 +22,7 @@ interface Props {
 export function BookRow({
   book,
   onPress,
+  heading = book.title,
   byline = book.author,
   localCoverUri,
   children,
@@ -32,7 +35,7 @@ export function BookRow({
         <Cover book={book} width={64} localUri={localCoverUri} />
         <View style={styles.text}>
           <Text kind="row" numberOfLines={2}>
-            {book.title}
+            {heading}
           </Text>
           {Boolean(byline) && (
             <Text ink="inkSoft" numberOfLines={1}>

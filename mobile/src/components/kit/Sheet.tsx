@@ -46,17 +46,19 @@ interface SheetProps extends OverlayProps {
   footer?: ReactNode;
   /** For content that is a list of its own: the sheet takes its full height and does not scroll. */
   holdsList?: boolean;
+  /** Takes its full height, so that content which changes does not move it. */
+  tall?: boolean;
   /** Leaves the screen behind undimmed, for a live preview. */
   clear?: boolean;
 }
 
 /** A panel from the bottom edge. It shows for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, holdsList, clear, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, holdsList, tall, clear, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={onClose} clear={clear}>
-      <View style={[styles.sheet, holdsList && styles.tall, { paddingBottom: bottom }]}>
+      <View style={[styles.sheet, (tall || holdsList) && styles.tall, { paddingBottom: bottom }]}>
         <View style={styles.head}>
           <Text kind="section" heading={2} style={styles.grow}>
             {title}

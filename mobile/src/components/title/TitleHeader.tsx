@@ -1,0 +1,55 @@
+import type { TitleDetail } from '@library/domain/schemas/title';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { space } from '../../theme';
+import { fullTitle } from '../../wording/titles';
+import { Chip, ChipGroup } from '../kit/Chip';
+import { Cover } from '../kit/Cover';
+import { Tap } from '../kit/Tap';
+import { Text } from '../kit/Text';
+
+export function TitleHeader({ title }: { title: TitleDetail }): ReactElement {
+  const openTab = useOpenTab();
+  const { subtitle, originalTitle, author, originalAuthor, publisher, year, category } = title;
+  return (
+    <View style={styles.header}>
+      <Cover book={title} width={120} />
+      <View style={styles.text}>
+        <Text kind="title" heading={2} selectable>
+          {fullTitle(title)}
+        </Text>
+        {[subtitle, originalTitle].filter(Boolean).map((line) => (
+          <Text key={line} ink="inkSoft">
+            {line}
+          </Text>
+        ))}
+        {Boolean(author) && (
+          <Tap role="link" onPress={() => openTab('Search', { q: author })}>
+            <Text kind="label" ink="accent">
+              {[author, originalAuthor].filter(Boolean).join(' · ')}
+            </Text>
+          </Tap>
+        )}
+        <Text kind="meta" ink="inkFaint">
+          {[publisher, year].filter(Boolean).join(' · ')}
+        </Text>
+        {Boolean(category) && (
+          <ChipGroup>
+            <Chip
+              role="link"
+              icon="pricetag-outline"
+              label={category}
+              onPress={() => openTab('Search', { category })}
+            />
+          </ChipGroup>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: space.lg },
+  text: { flex: 1, gap: 2 },
+});
