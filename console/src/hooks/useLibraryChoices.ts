@@ -8,6 +8,7 @@ export interface Choice {
 }
 
 interface LibraryChoices {
+  loaded: boolean;
   all: Choice[];
   /** Those that the signed-in person works at. */
   own: Choice[];
@@ -19,6 +20,7 @@ export function useLibraryChoices(): LibraryChoices {
   const { data } = useAnswer<List<{ id: string; name: string }>>('/libraries', undefined, { staleTime: 60_000 });
   const all = data?.items.map(({ id, name }) => ({ value: id, label: name })) ?? [];
   return {
+    loaded: data !== undefined,
     all,
     own: all.filter(({ value }) => role === 'admin' || libraryIds.includes(value)),
     nameOf: (id) => all.find(({ value }) => value === id)?.label ?? '',

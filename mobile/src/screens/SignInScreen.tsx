@@ -2,28 +2,34 @@ import type { Session } from '@library/domain/schemas/member';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { signInWithPassword } from '../api/accounts';
+import { signInWithPasskey, signInWithPassword } from '../api/accounts';
 import { PasswordForm } from '../components/account/PasswordForm';
 import { SignInFailure } from '../components/account/SignInFailure';
+import { Button } from '../components/kit/Button';
 import { Card } from '../components/kit/Card';
 import { Icon } from '../components/kit/Icon';
 import { Screen, Scroll } from '../components/kit/Screen';
 import { Text } from '../components/kit/Text';
+import { passkeysWork } from '../device/passkeys';
 import { useGoBack } from '../hooks/useGoBack';
 import { useRegion } from '../hooks/useRegion';
 import { beginSession } from '../stores/session';
 import { radius, space, themedStyles } from '../theme';
+
+type Proof = () => Promise<Session | null>;
 
 export default function SignInScreen(): ReactElement {
   const styles = useStyles();
   const goBack = useGoBack();
   const region = useRegion();
   const attempt = useMutation({
-    mutationFn: (prove: () => Promise<Session>) => prove(),
-    onSuccess: beginSession,
+    mutationFn: (prove: Proof) => prove(),
+    onSuccess: (session) => session && beginSession(session),
+    // Nothing keeps the password once the screen has gone.
     gcTime: 0,
   });
-  const signIn = (prove: () => Promise<Session>): void => attempt.mutate(prove, { onSuccess: goBack });
+  const signIn = (prove: Proof): void => attempt.mutate(prove, { onSuccess: (session) => session && goBack() });
+  const withPasskey = attempt.isPending && attempt.variables === signInWithPasskey;
 
   return (
     <Screen title="Sign in">
@@ -43,12 +49,21 @@ export default function SignInScreen(): ReactElement {
           <Card>
             {attempt.error && <SignInFailure error={attempt.error} onRetry={() => signIn(attempt.variables)} />}
             <PasswordForm
-              busy={attempt.isPending}
+              busy={attempt.isPending && !withPasskey}
               onSubmit={(credentials) => signIn(() => signInWithPassword(credentials))}
             />
+            {passkeysWork() && (
+              <Button
+                look="quiet"
+                icon="finger-print"
+                label="Use a passkey"
+                busy={withPasskey}
+                onPress={() => signIn(signInWithPasskey)}
+              />
+            )}
           </Card>
           <Text kind="meta" ink="inkFaint" centered>
-            Forgotten your password, or not a member yet? Any library desk can help.
+            Forgotten your password? Your home library can reset it.
           </Text>
         </View>
       </Scroll>

@@ -67,6 +67,21 @@ export function ChoiceFilter({
   );
 }
 
+export function DayFilter({ list, name, label }: FilterProps): ReactElement {
+  return (
+    <label className="flex items-center gap-2 whitespace-nowrap text-ink-soft">
+      {label}
+      <input
+        type="date"
+        max="9999-12-31"
+        defaultValue={list.filters[name]}
+        onChange={(event) => list.setFilter(name, event.target.value)}
+        className="control text-ink"
+      />
+    </label>
+  );
+}
+
 export function Options({ blank, choices }: { blank?: string; choices: Choice[] }): ReactElement[] {
   return [...(blank ? [{ value: '', label: blank }] : []), ...choices].map(({ value, label }) => (
     <option key={value} value={value}>

@@ -88,14 +88,21 @@ export function Table<Row>({ label, columns, rows, keyOf, onOpen, empty, footer 
   );
 }
 
-export function Pager({ of, onPage }: { of: Page<unknown>; onPage: (page: number) => void }): ReactElement | null {
-  const { items, total, page, pageSize } = of;
+/** `more` says that the list goes on beyond its `total`. */
+export function Pager({
+  of,
+  onPage,
+}: {
+  of: Page<unknown> & { more?: boolean };
+  onPage: (page: number) => void;
+}): ReactElement | null {
+  const { items, total, page, pageSize, more } = of;
   if (items.length === 0) return null;
   const before = (page - 1) * pageSize;
   const [first, last, all] = [before + 1, before + items.length, total].map((count) => count.toLocaleString('en'));
   return (
     <nav aria-label="Pages" className="flex items-center gap-1 border-t border-line py-1 pr-2 pl-4 text-ink-soft">
-      <p role="status" className="flex-1 tabular-nums">{`${first}–${last} of ${all}`}</p>
+      <p role="status" className="flex-1 tabular-nums">{`${first}–${last} of ${more ? 'more than ' : ''}${all}`}</p>
       <IconButton icon={ChevronLeft} label="Previous page" disabled={page === 1} onClick={() => onPage(page - 1)} />
       <IconButton
         icon={ChevronRight}

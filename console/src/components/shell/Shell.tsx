@@ -5,11 +5,11 @@ import { putJson } from '../../api/http';
 import { signOut } from '../../api/session';
 import { useAction } from '../../hooks/useAction';
 import { useRegion } from '../../hooks/useRegion';
-import { useIsAdmin, useStaff } from '../../hooks/useStaff';
+import { ROLE_NAMES, useIsAdmin, useStaff } from '../../hooks/useStaff';
 import { Dialog } from '../kit/Overlays';
 import { Loading } from '../kit/States';
 import { Toasts } from '../kit/Toasts';
-import { PasswordChangeForm } from './PasswordChangeForm';
+import { PasswordChangeForm } from '../accounts/PasswordChangeForm';
 
 export interface Destination {
   path: string;
@@ -36,14 +36,14 @@ function Links({ label, destinations }: { label: string; destinations: Destinati
 }
 
 function OwnAccount(): ReactElement {
-  const { username } = useStaff();
+  const { username, role } = useStaff();
   const [changing, setChanging] = useState(false);
   const leave = useAction(signOut);
   return (
     <div className={`${GROUP} mt-auto border-t border-white/10 pt-3`}>
       <p className="w-full px-3 pb-2">
         <span className="block truncate font-semibold">{username}</span>
-        <span className="text-xs text-white/65">{useIsAdmin() ? 'Administrator' : 'Librarian'}</span>
+        <span className="text-xs text-white/65">{ROLE_NAMES[role]}</span>
       </p>
       <button type="button" className={ITEM} onClick={() => setChanging(true)}>
         <KeyRound aria-hidden size={17} /> Change password

@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import { invalid } from '@library/domain/errors';
 import { passwordSchema } from '@library/domain/schemas/member';
+import pLimit from 'p-limit';
 import { headerKey } from '../../formats/csv/columns';
 import { insertDecisions } from '../../repositories/consent';
 import { listHomeLibraries } from '../../repositories/memberLists';
@@ -11,7 +11,7 @@ import type { Importer, ImportRun } from './importer';
 import { MEMBER_FILE_COLUMNS, readMemberRow, type MemberColumn, type MemberEntry } from './memberRows';
 
 /** As many as Node has threads for, and no queue behind them that a sign-in would have to wait in. */
-const HASHES_AT_ONCE = Number(process.env.UV_THREADPOOL_SIZE) || 4;
+const hashing = pLimit(Number(process.env.UV_THREADPOOL_SIZE) || 4);
 
 type Run = ImportRun<MemberColumn>;
 type Entry = MemberEntry & { line: number; homeLibraryId: string | undefined };
@@ -29,7 +29,7 @@ async function createMembers(run: Run, entries: Entry[]): Promise<void> {
     const passwordHash = run.options.dryRun ? '' : await hashPassword(password);
     return { memberNo, name, passwordHash, homeLibraryId, consentGiven, status };
   };
-  const rows = await Readable.from(usable).map(hashed, { concurrency: HASHES_AT_ONCE }).toArray();
+  const rows = await Promise.all(usable.map((entry) => hashing(hashed, entry)));
   const created = await run.write(async ({ db, now }) => {
     const members = await insertMembers(db, rows);
     const consenting = members.filter(({ consentGiven }) => consentGiven);

@@ -1,0 +1,4 @@
+import { mount } from './mount';
+import { ConsentPage } from './pages/consent/ConsentPage';
+
+mount(<ConsentPage />);
