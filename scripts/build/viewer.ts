@@ -35,6 +35,7 @@ async function readiumSheet(name: string): Promise<string> {
       if (!needed.every((setting) => SETTINGS.test(setting))) list.remove(item);
     },
   });
+  walk(sheet, { visit: 'Atrule', enter: ({ name }, item, list) => void (name === 'font-face' && list.remove(item)) });
   // Readium looks for its settings in the root's style attribute. A page turn changes that attribute, which would
   // restyle the whole part, so the engine repeats the settings in an attribute that stays put.
   return minify(generate(sheet).replaceAll('[style*=', '[data-readium*='));

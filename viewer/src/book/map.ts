@@ -6,6 +6,8 @@ const LEAST_WEIGHT = 400;
 
 export interface Chapter extends Spot {
   label: string;
+  /** The label, with its parent's where it says little alone: "Part Two · IV". */
+  name: string;
   depth: number;
 }
 
@@ -27,8 +29,12 @@ export function firstPassing(count: number, passes: (index: number) => boolean):
 export const lastReached = (spots: Spot[], spot: Spot): number =>
   firstPassing(spots.length, (index) => compareSpots(spots[index]!, spot) > 0) - 1;
 
-const flatten = (entries: ContentsEntry[], depth: number): Chapter[] =>
-  entries.flatMap(({ children, ...entry }) => [{ ...entry, depth }, ...flatten(children, depth + 1)]);
+function flatten(entries: ContentsEntry[], depth: number, parent?: string): Chapter[] {
+  return entries.flatMap(({ children, ...entry }) => {
+    const name = parent && /^([IVXLC]+|\d+)\.?$/.test(entry.label) ? `${parent} · ${entry.label}` : entry.label;
+    return [{ ...entry, name, depth }, ...flatten(children, depth + 1, entry.label)];
+  });
+}
 
 const weightOf = (part: BookPart): number => Math.max(part.chars, LEAST_WEIGHT);
 

@@ -130,7 +130,7 @@ export function AppearanceSheet({ fixed, onClose }: { fixed: boolean; onClose: (
 }
 
 const useStyles = themedStyles((colors) => ({
-  tiles: { flexDirection: 'row', gap: space.sm },
+  tiles: { flexDirection: 'row', gap: space.sm, paddingTop: space.xs },
   tile: {
     flex: 1,
     alignItems: 'center',

@@ -42,7 +42,7 @@ export function TopBar({ book, place, onLeave, onOpen }: TopBarProps): ReactElem
           />
         ) : (
           <Text kind="chip" ink="inkFaint" heading={1} {...BAR_TEXT}>
-            {book.map.chapterAt(place.spot)?.label ?? book.manifest.title}
+            {book.map.chapterAt(place.spot)?.name ?? book.manifest.title}
           </Text>
         )}
       </View>

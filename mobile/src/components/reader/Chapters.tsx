@@ -66,12 +66,12 @@ export function Chapters({ book: { manifest, map }, at, onJump }: Props): ReactE
         data={chapters}
         initialScrollIndex={current > 2 * ROWS_ABOVE ? current - ROWS_ABOVE : undefined}
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item: { label, depth, ...spot }, index }) => (
+        renderItem={({ item, item: { label, depth }, index }) => (
           <Tap
             aria-label={label}
             aria-current={index === current}
             accessibilityState={{ selected: index === current }}
-            onPress={() => onJump(spot)}
+            onPress={() => onJump(item)}
             style={[
               styles.row,
               index === current && styles.current,
@@ -86,7 +86,7 @@ export function Chapters({ book: { manifest, map }, at, onJump }: Props): ReactE
               {label}
             </Text>
             <Text kind="meta" ink={index === current ? 'accent' : 'inkFaint'}>
-              {startOf(spot)}
+              {startOf(item)}
             </Text>
           </Tap>
         )}

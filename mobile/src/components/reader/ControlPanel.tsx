@@ -51,7 +51,7 @@ export function ControlPanel({ book: { manifest, map }, place, onOpen }: Props):
   return (
     <View style={styles.panel}>
       <Text kind="label" centered numberOfLines={1}>
-        {map.chapterAt(spot)?.label ?? manifest.title}
+        {map.chapterAt(spot)?.name ?? manifest.title}
       </Text>
       <Text kind="meta" ink="inkSoft" centered>
         {percent}%

@@ -24,7 +24,7 @@ export function PlaceRow({ book: { manifest, map }, spot, onPress, action, child
       <Tap onPress={onPress} style={styles.place}>
         <View style={styles.where}>
           <Text kind="badge" ink="accent" numberOfLines={1} style={styles.chapter}>
-            {map.chapterAt(spot)?.label ?? manifest.title}
+            {map.chapterAt(spot)?.name ?? manifest.title}
           </Text>
           <Text kind="meta" ink="inkFaint">
             {percentOf(map.fractionOf(spot))}%

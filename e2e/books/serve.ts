@@ -1,0 +1,25 @@
+import fastifyStatic from '@fastify/static';
+import { build } from 'esbuild';
+import fastify from 'fastify';
+
+/** Serves a folder on this machine, with an empty page at `/blank`. */
+export async function serveFolder(root: string) {
+  const server = fastify({ forceCloseConnections: true });
+  await server.register(fastifyStatic, { root });
+  server.get('/blank', (_request, reply) =>
+    reply.type('text/html').send('<!doctype html><meta charset="utf-8"><body>'),
+  );
+  return { url: await server.listen({ host: '127.0.0.1', port: 0 }), close: () => server.close() };
+}
+
+/** A module as one script, whose exports are the global `name`. */
+export async function bundleForPage(entry: URL, name: string): Promise<string> {
+  const { outputFiles } = await build({
+    entryPoints: [decodeURIComponent(entry.pathname)],
+    bundle: true,
+    write: false,
+    globalName: name,
+    footer: { js: `window.${name} = ${name};` },
+  });
+  return outputFiles[0]!.text;
+}
