@@ -1,3 +1,7 @@
-import { Command } from 'commander';
+import { importCommand } from './importRunner';
 
-export const importLibrariesCommand = new Command('libraries');
+export const importLibrariesCommand = importCommand(
+  'libraries',
+  'load a directory of libraries from a CSV file',
+  async () => (await import('../services/imports/libraries')).librariesImporter,
+);

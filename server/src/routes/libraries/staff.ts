@@ -12,9 +12,11 @@ import {
   uploadedPhotoSchema,
 } from '@library/domain/schemas/libraryDraft';
 import { z } from 'zod';
+import { csvResponse, sendCsv } from '../../http/csvDownload';
 import { repeatWhileServing } from '../../http/timers';
 import type { Routes } from '../../http/types';
 import { MAX_IMAGE_BYTES } from '../../services/images';
+import { exportLibraries } from '../../services/libraries/csv/export';
 import { announce, createLibrary, editLibrary, removeLibrary } from '../../services/libraries/editing';
 import { discardUnusedPhotos, uploadPhoto } from '../../services/libraries/photos';
 import { getLibraryRecord, previewLibrary, scheduleOf } from '../../services/libraries/reading';
@@ -33,6 +35,12 @@ export const staffLibraryRoutes: Routes = async (app, { region }) => {
       schema: { tags, summary: 'A library as staff edit it', params: idParams, response: { 200: libraryRecordSchema } },
     },
     ({ params }) => getLibraryRecord(region, params.id),
+  );
+
+  app.get(
+    '/staff/libraries/export',
+    { config: staffOnly, schema: { tags, summary: 'Every library as CSV that imports back', response: csvResponse } },
+    async (_request, reply) => sendCsv(reply, 'libraries', await exportLibraries(region)),
   );
 
   app.post(
