@@ -3,6 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
+import { MB } from './refusals';
 
 export interface ZipItem {
   name: string;
@@ -55,6 +56,6 @@ export async function writeZip(path: string, items: ZipItem[]): Promise<WrittenZ
     );
   }
   zip.end();
-  await pipeline(output, hashed, createWriteStream(path));
+  await pipeline(output, hashed, createWriteStream(path, { highWaterMark: MB }));
   return { fileSize, unpackedSize, fileMd5: md5.digest('hex') };
 }
