@@ -1,12 +1,14 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
+import { HOUR_MS } from '@library/domain/limits';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { enforceAccess } from './http/access';
 import { publishDocs } from './http/docs';
 import { answerErrors } from './http/errors';
 import { servePages } from './http/pages';
+import { repeatWhileServing } from './http/timers';
 import { accountRoutes } from './routes/accounts';
 import { catalogueRoutes } from './routes/catalogue';
 import { eresourceRoutes } from './routes/eresources';
@@ -58,5 +60,6 @@ export async function buildApp(region: Region, extend?: (app: FastifyInstance) =
     enforceAccess(api, region);
     for (const routes of FEATURES) await api.register(routes, { region });
   });
+  repeatWhileServing(app, HOUR_MS, () => region.media.sweepScratch(new Date()));
   return app;
 }

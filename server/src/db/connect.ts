@@ -1,7 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Settings } from '../system/settings';
-import { openEmbedded } from './embedded';
 import { TEXT_TYPES } from './textTypes';
 import type { Db, Tables } from './tables';
 
@@ -19,7 +18,7 @@ function openPostgres(connectionString: string): PostgresPool {
 export async function connect(settings: Pick<Settings, 'databaseUrl' | 'dataDir'>, inMemory = false): Promise<Db> {
   const pool = settings.databaseUrl
     ? openPostgres(settings.databaseUrl)
-    : await openEmbedded(inMemory ? undefined : settings.dataDir);
+    : await (await import('./embedded')).openEmbedded(inMemory ? undefined : settings.dataDir);
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -17,6 +17,7 @@ export const COVER_BOX: Box = { width: 480, height: 720 };
 export async function storeImage({ media }: Pick<Region, 'media'>, picture: Buffer, box: Box): Promise<string> {
   const encode = async (): Promise<Buffer> =>
     sharp(picture, { limitInputPixels: MAX_IMAGE_PIXELS })
+      .timeout({ seconds: 20 })
       .rotate()
       .resize({ ...box, fit: 'inside', withoutEnlargement: true })
       .webp({ quality: 80, effort: 2 })

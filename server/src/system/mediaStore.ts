@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '@library/domain/limits';
+import { flush } from './flush';
 
 /** `images` is served to everyone; `books` only through a loan; `originals` and `imports` never. */
 export type MediaFolder = 'images' | 'books' | 'originals' | 'imports';
-
-async function flush(path: string): Promise<void> {
-  const handle = await open(path, 'r+');
-  await handle.sync().finally(() => handle.close());
-}
 
 /** The region's files. A file is written in a scratch folder and renamed into place, so it is whole or absent. */
 export class MediaStore {
@@ -30,12 +27,24 @@ export class MediaStore {
     }
   }
 
+  /** Removes what killed processes left. Another process may be at work in a folder younger than a day. */
+  async sweepScratch(now: Date): Promise<void> {
+    const scratch = join(this.root, 'scratch');
+    await mkdir(scratch, { recursive: true });
+    for (const name of await readdir(scratch)) {
+      const folder = await stat(join(scratch, name)).catch(() => undefined);
+      if (folder && now.getTime() - folder.mtimeMs > DAY_MS)
+        await rm(join(scratch, name), { recursive: true, force: true });
+    }
+  }
+
   /** Moves a finished scratch file into the store and returns its key. */
   async keep(scratchFile: string, folder: MediaFolder, extension: string): Promise<string> {
     const key = `${folder}/${randomUUID()}.${extension}`;
     await mkdir(join(this.root, folder), { recursive: true });
     await flush(scratchFile);
     await rename(scratchFile, this.pathOf(key));
+    await flush(join(this.root, folder));
     return key;
   }
 
