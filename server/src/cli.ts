@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Refusal } from '@library/domain/errors';
 import { Command } from 'commander';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { importCatalogueCommand } from './commands/importCatalogue';
 import { importLibrariesCommand } from './commands/importLibraries';
@@ -21,7 +22,9 @@ const program = new Command('public-library')
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(importCommand)
-  .addCommand(staffCommand);
+  .addCommand(staffCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand);
 
 try {
   await program.parseAsync();

@@ -21,12 +21,17 @@ const MIGRATIONS: Record<string, string> = {
 
 const asMigration = (script: string): Migration => ({ up: async (db) => void (await sql.raw(script).execute(db)) });
 
-/** Runs in one transaction under an advisory lock, so any number of processes may start at once. */
-export async function migrate(db: Db): Promise<void> {
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+
+/**
+ * Brings the database up to the migration named, or to the latest. It runs in one transaction under an advisory lock,
+ * so any number of processes may start at once.
+ */
+export async function migrate(db: Db, upTo?: string): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, script]) => [name, asMigration(script)]),
   );
   const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;
 }

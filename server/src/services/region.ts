@@ -16,13 +16,15 @@ export interface Region {
 export interface RegionOptions {
   now?: () => Date;
   inMemory?: boolean;
+  /** For a restore, which migrates in steps of its own. */
+  unmigrated?: boolean;
 }
 
 /** Connects and migrates. Close it with `region.db.destroy()`. */
 export async function openRegion(settings: Settings, options: RegionOptions = {}): Promise<Region> {
   const db = await connect(settings, options.inMemory);
   try {
-    await migrate(db);
+    if (!options.unmigrated) await migrate(db);
   } catch (error) {
     await db.destroy();
     throw error;
