@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PasskeyOffer } from '../components/account/PasskeyOffer';
 import { Button } from '../components/kit/Button';
 import { Card, MenuRow } from '../components/kit/Card';
 import { Icon } from '../components/kit/Icon';
@@ -32,6 +33,7 @@ export default function AccountScreen(): ReactElement {
           </View>
           {!member && <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />}
         </Card>
+        <PasskeyOffer />
         <DueSummary />
         <MenuRow
           icon="card-outline"

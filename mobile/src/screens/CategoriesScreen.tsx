@@ -25,7 +25,7 @@ export default function CategoriesScreen(): ReactElement {
       <Answered query={categories}>
         {(all) =>
           all.length === 0 ? (
-            <Empty icon="tablet-portrait-outline" title="No e-books or audiobooks yet">
+            <Empty icon="reader-outline" title="No e-books or audiobooks yet">
               <Button label="Browse the print catalogue" onPress={() => openTab('Search', { format: 'print' })} />
             </Empty>
           ) : (

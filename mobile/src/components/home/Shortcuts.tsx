@@ -15,7 +15,7 @@ export function Shortcuts(): ReactElement {
     ['Card', 'card-outline', () => navigation.navigate('Card')],
     ['My Shelf', 'library-outline', () => openTab('Shelf')],
     ['Libraries', 'location-outline', () => openTab('Libraries')],
-    ['E-Library', 'tablet-portrait-outline', () => navigation.navigate('Categories')],
+    ['E-Library', 'reader-outline', () => navigation.navigate('Categories')],
   ];
   return (
     <View style={styles.line}>

@@ -22,7 +22,7 @@ const MEDIUM_ICONS: Record<Medium, IconName> = {
 
 export function formatIcon({ format, medium }: Pick<Offer, 'format' | 'medium'>): IconName {
   if (format === 'print') return MEDIUM_ICONS[medium];
-  return format === 'ebook' ? 'tablet-portrait-outline' : 'headset-outline';
+  return format === 'ebook' ? 'reader-outline' : 'headset-outline';
 }
 
 export function standingOf({ held, available }: Offer): { label: string; tone: 'good' | 'caution' | 'plain' } {
