@@ -8,10 +8,10 @@ import { Cover } from './Cover';
 
 export const MEDIA_PICKER = {
   accept: '.epub,.m4b,.m4a,.mp3,.zip',
-  hint: `An EPUB, or an audiobook as M4B, MP3 or a zip of tracks. Up to ${MAX_MEDIA_GB} GB, without DRM.`,
+  hint: `An EPUB, or an audiobook as M4B, MP3 or a zip of tracks. Up to ${MAX_MEDIA_GB}\u00a0GB, without DRM.`,
 };
 
-const MEGABYTES = new Intl.NumberFormat('en', { style: 'unit', unit: 'megabyte', maximumSignificantDigits: 2 });
+const MEGABYTES = new Intl.NumberFormat('en', { style: 'unit', unit: 'megabyte', maximumFractionDigits: 1 });
 
 /** A file's cover and facts, and what was left out of it. */
 export function FileSummary({ file }: { file: EResource | MediaUpload }): ReactElement {
@@ -23,7 +23,7 @@ export function FileSummary({ file }: { file: EResource | MediaUpload }): ReactE
           <Badge tone="accent">{formatName(file.format)}</Badge>
           <p className="max-w-full font-medium wrap-break-word">{file.fileName}</p>
           <p className="text-ink-soft">{file.extent}</p>
-          <p className="text-ink-soft">{MEGABYTES.format(file.fileSize / 1e6)} to download</p>
+          <p className="text-ink-soft">{MEGABYTES.format(Math.max(0.1, file.fileSize / 1e6))} to download</p>
         </div>
       </div>
       {file.warnings.length > 0 && (
