@@ -186,11 +186,11 @@ test.each([
   expect(withResourceUrls(book.text(sheet!), () => 'blob:f')).toContain('src:url(blob:f) format("opentype");');
 });
 
-test('mfenced is spelled out', async () => {
+test('mfenced is spelled out, and a formula loses its indentation', async () => {
   const { texts } = await open({
-    chapters: chapters('<m:math><m:mfenced open="["><m:mi>a</m:mi><m:mi>b</m:mi></m:mfenced></m:math>'),
+    chapters: chapters('<m:math>\n\t\t<m:mfenced open="["><m:mi>a</m:mi><m:mi>b</m:mi></m:mfenced></m:math>'),
   });
-  expect(texts).toEqual(['[a,b)']);
+  expect(texts).toEqual([' [a,b)']);
 });
 
 test('a long chapter is cut at headings, and links follow their targets', async () => {

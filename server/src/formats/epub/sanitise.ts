@@ -13,6 +13,7 @@ export interface MarkupContext extends CssContext {
 /** Characters that XML cannot hold. */
 // eslint-disable-next-line no-control-regex
 const FORBIDDEN = /[\0-\x08\x0b-\x1f\ufffe\uffff]/g;
+const INDENTATION = /^[ \t\n]+$/;
 const OUTSIDE_LINK = /^(https?:\/\/|mailto:)/i;
 /** An SVG attribute may call no function but these, and name nothing but an element of its own drawing. */
 const SAFE_CALLS = /url\(\s*["']?#[\w.:-]+["']?\s*\)|\b(matrix|translate|scale|rotate|skew[XY]|rgba?|hsla?)\s*\(/g;
@@ -127,7 +128,8 @@ function cleanElement(element: Element, outer: Vocabulary, context: MarkupContex
 export function sanitise(nodes: AnyNode[], vocabulary: Vocabulary, context: MarkupContext): Content[] {
   const contents: Content[] = [];
   for (const node of nodes) {
-    if (isText(node)) contents.push(cleanText(node.data));
+    // The indentation of formulas can be most of a book's characters, and would skew its progress.
+    if (isText(node)) contents.push(vocabulary === 'math' && INDENTATION.test(node.data) ? ' ' : cleanText(node.data));
     else if (!isTag(node)) contents.push(...('children' in node ? [cleanText(textContent(node))] : []));
     else {
       const clean = cleanElement(node, vocabulary, context);
