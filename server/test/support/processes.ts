@@ -7,9 +7,9 @@ import { freePort } from './ports';
 
 type Environment = Record<string, string>;
 
-/** Starts the built command line, so `npm run build -- server` must have run. */
+/** Starts the built command line, so `npm run build -- server` must have run. `CLI` names another copy. */
 export function spawnCli(args: string[], environment: Environment): ChildProcessWithoutNullStreams {
-  return spawn(process.execPath, [builtPath('server/cli.js'), ...args], {
+  return spawn(process.execPath, [environment.CLI ?? builtPath('server/cli.js'), ...args], {
     env: { PATH: process.env.PATH, ...environment },
   });
 }
