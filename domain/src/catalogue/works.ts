@@ -59,11 +59,13 @@ export interface WorkSignature {
   instalment: string;
 }
 
+/** A reading on disc is the book. Music and film are never. */
+export const workKind = (medium: Medium): Medium => (medium === 'spoken' ? 'book' : medium);
+
 export function workSignature(facts: WorkFacts): WorkSignature {
   const { main, subtitle, volume } = comparedParts(facts);
   const author = nameKey(facts.author);
-  const kind = facts.medium === 'spoken' ? 'book' : facts.medium;
-  const key = [kind, volume, author, main].join('|');
+  const key = [workKind(facts.medium), volume, author, main].join('|');
   return {
     key: key.length > MAX_KEY_LENGTH ? [...key].slice(0, MAX_KEY_LENGTH).join('') : key,
     main,

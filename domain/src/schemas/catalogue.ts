@@ -12,7 +12,7 @@ const line = z.string().trim().max(MAX_LENGTHS.line);
 const list = z.array(line.min(1)).max(MAX_LENGTHS.list);
 
 /** What staff type about a title. */
-export const titleInputSchema = z.object({
+export const titleDraftSchema = z.object({
   title: line.min(1, 'Enter a title.'),
   format: z.enum(FORMATS),
   medium: z.enum(MEDIUMS).optional(),
@@ -35,7 +35,7 @@ export const titleInputSchema = z.object({
   category: line.optional(),
   description: z.string().trim().max(MAX_LENGTHS.description).optional(),
 });
-export type TitleInput = z.infer<typeof titleInputSchema>;
+export type TitleDraft = z.infer<typeof titleDraftSchema>;
 
 export const catalogueQuerySchema = pageQuery.extend({
   /** Words, an ISBN or a copy's barcode. */
@@ -63,7 +63,7 @@ export const catalogueRowSchema = titleSchema
   .extend({ copies: z.number(), withdrawn: z.boolean() });
 export type CatalogueRow = z.infer<typeof catalogueRowSchema>;
 
-export const COPY_STATES = ['on_shelf', 'on_loan', 'in_transit', 'set_aside', 'unavailable', 'withdrawn'] as const;
+const COPY_STATES = ['on_shelf', 'on_loan', 'in_transit', 'set_aside', 'unavailable', 'withdrawn'] as const;
 
 export const copySchema = z.object({
   id: idSchema,

@@ -3,7 +3,9 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 /** The `response` of a route that answers with `sendCsv`. */
-export const csvResponse = { 200: { description: 'A CSV file', content: { 'text/csv': { schema: z.string() } } } };
+export const csvResponse = {
+  200: { description: 'A CSV file', content: { 'text/csv': { schema: z.unknown().meta({ type: 'string' }) } } },
+};
 
 /** Streams what `writeCsv` makes as a download. `name` is ours, never a user's text. */
 export function sendCsv(reply: FastifyReply, name: string, csv: AsyncIterable<string | Buffer>): FastifyReply {

@@ -1,9 +1,11 @@
 import type { Format, Medium } from '@library/domain/formats';
+import type { Copy } from '@library/domain/schemas/catalogue';
+import type { ImportDigest, ImportJob, ImportKind, ImportOptions } from '@library/domain/schemas/imports';
 import type { Holding } from '@library/domain/schemas/title';
 import type { Generated } from 'kysely';
 
 /** `unavailable` is a copy that an import reported as out, missing or not for loan, with no loan of ours behind it. */
-export type CopyState = 'on_shelf' | 'on_loan' | 'in_transit' | 'set_aside' | 'unavailable' | 'withdrawn';
+export type CopyState = Copy['state'];
 
 export interface CatalogueTables {
   titles: {
@@ -61,4 +63,24 @@ export interface CatalogueTables {
   };
   /** A view over `copies`. */
   holdings: Holding;
+  /** Imports made in the console. */
+  importJobs: {
+    id: Generated<string>;
+    kind: ImportKind;
+    fileName: string;
+    /** Null once the file is no longer kept. */
+    fileKey: string | null;
+    rejectedKey: string | null;
+    staffName: string;
+    createdAt: Date;
+    /** When its process was last heard from. */
+    touchedAt: Date;
+    state: Generated<ImportJob['state']>;
+    /** Counts its runs, so that a run given up for dead cannot write over a later one. */
+    attempt: Generated<number>;
+    options: Generated<ImportOptions>;
+    share: Generated<number>;
+    report: ImportDigest | null;
+    failure: string | null;
+  };
 }

@@ -5,6 +5,11 @@ const SPACE = 0x20;
 const ASCII = 0x42;
 const ANSEL = 0x45;
 const EAST_ASIAN = 0x31;
+/** The table predates the sharp s, the euro sign and the change of the alif from U+02BE. */
+const SETS: typeof tables.CODESETS = {
+  ...tables.CODESETS,
+  [ANSEL]: { ...tables.CODESETS[ANSEL], 0xae: [0x2bc, 0], 0xc7: [0xdf, 0], 0xc8: [0x20ac, 0] },
+};
 const UNKNOWN: [number, 0] = [0xfffd, 0];
 /** An escape sequence, after its first byte: either a set's own letter, or where it goes and which set it is. */
 const DESIGNATION = /^(?:([gbps])|\$?([(,)-])?!?([0-9A-Z]))/;
@@ -24,10 +29,10 @@ export function decodeMarc8(bytes: Buffer): string {
       continue;
     }
     const set = sets[byte >> 7]!;
-    const table = tables.CODESETS[set];
+    const table = SETS[set];
     let character: [number, number] | undefined;
     if (byte <= SPACE) character = [byte, 0];
-    else if (byte >= 0x80 && byte < 0xa0) character = tables.CODESETS[ANSEL]![byte];
+    else if (byte >= 0x80 && byte < 0xa0) character = SETS[ANSEL]![byte];
     else if (set !== EAST_ASIAN) character = table?.[byte] ?? table?.[byte ^ 0x80];
     else if (at + 2 < bytes.length) {
       const code = bytes.readUIntBE(at, 3) & 0x7f7f7f;

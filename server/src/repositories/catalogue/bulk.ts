@@ -1,10 +1,11 @@
 import { DAY_MS } from '@library/domain/limits';
-import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { Db, Tables } from '../../db/tables';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/tables';
 import { deferIndexing } from '../searchChanges';
+import { skipPastBarcodes, type CopyRow } from './copies';
 import type { TitleRow } from './titles';
 
-/** Statements that an import runs on a whole batch. Rows travel as one JSON parameter, which is cheap to plan. */
+// Statements that an import runs on a whole batch. Rows travel as one JSON parameter, which is cheap to plan.
 
 const WRITTEN = [
   'workId',
@@ -34,10 +35,9 @@ const WRITTEN = [
 const KNOWN = ['id', 'workFixed', 'editedFields', 'formerKey', ...WRITTEN] as const;
 
 export type KnownTitle = Pick<TitleRow, (typeof KNOWN)[number]>;
-type CopyRow = Selectable<Tables['copies']>;
 export type KnownCopy = Pick<CopyRow, 'titleId' | 'libraryId' | 'barcode' | 'reported'>;
-/** An empty barcode is generated. */
-export type NewCopy = Omit<CopyRow, 'id'>;
+/** An empty barcode is generated. Without a state, a new copy is on the shelf and a stored one stays as it is. */
+export type NewCopy = Omit<CopyRow, 'id' | 'state'> & { state: CopyRow['state'] | null };
 
 const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 const columnList = (names: readonly string[], table = ''): RawBuilder<unknown> =>
@@ -115,23 +115,17 @@ export async function findKnownCopies(db: Db, titleIds: string[], barcodes: stri
   return rows.sort((a, b) => Number(a.id) - Number(b.id));
 }
 
-const COPY_COLUMNS = ['titleId', 'libraryId', 'callNumber', 'state', 'reported'] as const;
-
-/** Keeps generated barcodes clear of given ones that look like them. */
-async function skipPastBarcodes(db: Db, copies: NewCopy[]): Promise<void> {
-  const highest = copies.reduce(
-    (most, { barcode }) => Math.max(most, Number(/^PL(\d{10})$/.exec(barcode)?.[1] ?? 0)),
-    0,
-  );
-  if (highest) await sql`select setval('barcodes', greatest(nextval('barcodes'), ${highest}::bigint))`.execute(db);
-}
+const COPY_COLUMNS = ['titleId', 'libraryId', 'callNumber', 'reported'] as const;
 
 export async function insertCopies(db: Db, copies: NewCopy[]): Promise<void> {
   if (!copies.length) return;
-  await skipPastBarcodes(db, copies);
-  await sql`insert into copies (${columnList(COPY_COLUMNS)}, barcode)
-    select ${columnList(COPY_COLUMNS)}, coalesce(nullif(barcode, ''), new_barcode())
-    from ${rowsOf('copies', copies, [...COPY_COLUMNS, 'barcode'])}`.execute(db);
+  await skipPastBarcodes(
+    db,
+    copies.map(({ barcode }) => barcode),
+  );
+  await sql`insert into copies (${columnList(COPY_COLUMNS)}, state, barcode)
+    select ${columnList(COPY_COLUMNS)}, coalesce(state, 'on_shelf'), coalesce(nullif(barcode, ''), new_barcode())
+    from ${rowsOf('copies', copies, [...COPY_COLUMNS, 'state', 'barcode'])}`.execute(db);
 }
 
 /** A copy that is lent, travelling or set aside here, or that was withdrawn, keeps its state. */
@@ -139,6 +133,8 @@ export async function updateCopies(db: Db, copies: NewCopy[]): Promise<void> {
   if (!copies.length) return;
   await sql`update copies set library_id = given.library_id, reported = given.reported,
       call_number = coalesce(nullif(given.call_number, ''), copies.call_number),
-      state = case when copies.state in ('on_shelf', 'unavailable') then given.state else copies.state end
-    from ${rowsOf('copies', copies, [...COPY_COLUMNS, 'barcode'])} where copies.barcode = given.barcode`.execute(db);
+      state = coalesce(case when copies.state in ('on_shelf', 'unavailable') then given.state end, copies.state)
+    from ${rowsOf('copies', copies, [...COPY_COLUMNS, 'state', 'barcode'])} where copies.barcode = given.barcode`.execute(
+    db,
+  );
 }

@@ -36,3 +36,9 @@ export async function nextIds(db: Db, sequence: 'work_ids' | 'titles_id_seq', co
     select nextval(${sql.lit(sequence)}) as id from generate_series(1, ${count}::int)`.execute(db);
   return rows.map(({ id }) => id);
 }
+
+/** Puts every title of the works into the first, for good. */
+export async function mergeWorks(db: Db, workIds: [string, string]): Promise<void> {
+  const ids = db.selectFrom('titles').select('id').where('workId', 'in', workIds).orderBy('id').forNoKeyUpdate();
+  await db.updateTable('titles').set({ workId: workIds[0], workFixed: true }).where('id', 'in', ids).execute();
+}

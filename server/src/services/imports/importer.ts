@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, type ReadStream } from 'node:fs';
 import { stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
@@ -6,6 +6,7 @@ import { invalid, Refusal } from '@library/domain/errors';
 import type { ImportKind, ImportOptions, ImportReport } from '@library/domain/schemas/imports';
 import type { Columns, Mapping } from '../../formats/csv/columns';
 import { readCsv, requireColumns, type CsvRow } from '../../formats/csv/read';
+import { requireSecretsKept } from '../../formats/csv/secrets';
 import { decodeText } from '../../formats/text';
 import { takeWritingTurn } from '../../repositories/importLock';
 import { inTransaction, type Region } from '../region';
@@ -23,6 +24,8 @@ export interface Importer<Key extends string = string> {
 
 export interface RunOptions extends ImportOptions {
   dryRun?: boolean;
+  /** Stops after this many records. */
+  limit?: number;
   /** Called after each batch with the share of the file that has been read. If it throws, the import stops. */
   onProgress?: (report: ImportReport, share: number) => void | Promise<void>;
 }
@@ -43,6 +46,7 @@ class RolledBack<Result> {
 export class ImportRun<Key extends string = string> {
   readonly report: ImportReport = { read: 0, created: 0, updated: 0, unchanged: 0, rejected: [], warnings: [] };
   private bytesRead = 0;
+  private readonly streams: ReadStream[] = [];
 
   constructor(
     readonly region: Region,
@@ -53,18 +57,26 @@ export class ImportRun<Key extends string = string> {
 
   async *bytes(): AsyncGenerator<Buffer> {
     this.bytesRead = 0;
-    for await (const chunk of createReadStream(this.file.path)) {
+    const stream = createReadStream(this.file.path);
+    this.streams.push(stream);
+    for await (const chunk of stream) {
       this.bytesRead += chunk.length;
       yield chunk;
     }
+  }
+
+  /** Closes the file, which a refusal can leave half read. */
+  close(): void {
+    for (const stream of this.streams) stream.destroy();
   }
 
   /** Groups what a reader finds, counts it as read, and reports progress after each group has been dealt with. */
   async *inBatches<Item>(items: AsyncIterable<Item>, size: number): AsyncGenerator<Item[]> {
     let batch: Item[] = [];
     for await (const item of items) {
-      this.report.read++;
-      if (batch.push(item) < size) continue;
+      batch.push(item);
+      if (++this.report.read === this.options.limit) break;
+      if (batch.length < size) continue;
       yield batch;
       batch = [];
       await this.options.onProgress?.(this.report, this.bytesRead / this.file.size);
@@ -79,6 +91,7 @@ export class ImportRun<Key extends string = string> {
     for await (const text of decodeText(this.bytes(), encoding)) void text;
     const table = await readCsv(this.bytes(), this.importer.columns, { encoding, mapping: mapping as Mapping<Key> });
     requireColumns(this.importer.columns, table.mapping);
+    requireSecretsKept(this.importer.columns, table);
     return { headers: table.headers, mapping: table.mapping, batches: this.soundRows(table.rows, batchSize) };
   }
 
@@ -140,7 +153,7 @@ export async function runImport<Key extends string>(
   const file = await stat(path);
   if (!file.isFile()) throw invalid(`${path} is not a file.`);
   const run = new ImportRun(region, importer, { path, size: file.size }, options);
-  await importer.run(run);
+  await importer.run(run).finally(() => run.close());
   for (const remarks of [run.report.rejected, run.report.warnings]) remarks.sort((a, b) => a.at - b.at);
   return run.report;
 }

@@ -16,7 +16,7 @@ export class Branches {
 
   private constructor(private readonly ids: Map<string, string>) {}
 
-  /** `mapping` gives, for a branch code, the code or name of a library. */
+  /** `mapping` gives, for a branch code, the code or name of a library, or its id after `#`. */
   static async load({ db }: Region, mapping: Record<string, string> = {}): Promise<Branches> {
     const libraries = await listLibraryNames(db);
     const ids = new Map<string, string>();
@@ -27,7 +27,7 @@ export class Branches {
     }
     for (const { id, code } of libraries) if (code) ids.set(foldText(code), id);
     const mapped = Object.entries(mapping).map(([branch, library]): [string, string] => {
-      const id = ids.get(foldText(library));
+      const id = libraries.find((one) => `#${one.id}` === library)?.id ?? ids.get(foldText(library));
       if (!id)
         throw invalid(
           `Branch ${quoted(branch)} is mapped to ${quoted(library)}, which is not one library's code or name.`,
@@ -61,7 +61,7 @@ export class Branches {
       at,
       reason:
         `Unknown branch ${quoted(branch)}: ${copies === 1 ? '1 copy was' : `${copies} copies were`} left out. ` +
-        'Give a library that code, or map it with --branch, and import again.',
+        'Give a library that code, or map it (--branch, or Branch codes in the console), and import again.',
     }));
   }
 }

@@ -44,6 +44,7 @@ export const CATALOGUE_COLUMNS = {
     synonyms: ['loans in the last 30 days', 'loans 30 days', 'loan count 30d', 'loan count', 'checkouts'],
   },
   added: { label: 'added', synonyms: ['date added', 'added at', 'added on', 'date acquired', 'accession date'] },
+  controlNumber: { label: 'control number', synonyms: ['bib id', 'bib number', 'biblionumber'] },
 } satisfies Columns;
 
 export type CatalogueColumn = keyof typeof CATALOGUE_COLUMNS;

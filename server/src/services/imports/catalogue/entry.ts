@@ -8,7 +8,8 @@ export interface Item {
   callNumber: string;
   /** Empty when the record has none. */
   barcode: string;
-  state: 'on_shelf' | 'unavailable' | 'withdrawn';
+  /** Null when the file does not say. */
+  state: 'on_shelf' | 'unavailable' | 'withdrawn' | null;
 }
 
 /** One record or row of a catalogue file, whatever its format. */
@@ -22,6 +23,7 @@ export interface Entry {
   warnings: string[];
 }
 
+const MAX_CONTROL_NUMBER = 100;
 const UNUSUAL = /[^ -~]| {2}/;
 
 /** One line of composed text, without the control and direction characters that exports carry. */
@@ -53,6 +55,7 @@ export function checked(entry: Entry): Entry {
   if (items.some(({ barcode }) => barcode.length > MAX_LENGTHS.barcode)) {
     throw invalid(`A barcode is longer than ${MAX_LENGTHS.barcode} characters.`);
   }
+  entry.controlNumber &&= clip(entry.controlNumber, MAX_CONTROL_NUMBER);
   for (const item of items) item.callNumber = clip(item.callNumber, MAX_LENGTHS.callNumber);
   for (const [field, value] of Object.entries(fields)) {
     const limit = field === 'description' ? MAX_LENGTHS.description : MAX_LENGTHS.line;

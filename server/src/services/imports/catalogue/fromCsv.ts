@@ -18,6 +18,7 @@ type Values = Record<CatalogueColumn, string>;
 const MAX_LOANS = 1_000_000;
 /** What people and programs type for "nothing". */
 const NO_VALUE = /^(#?n\/a|null|nan|-+|—|\\N)$/i;
+const SUM_LABEL = /^(grand |sub-?)?totals?:?$/i;
 const SERIES_IN_BRACKETS = / \(([^()#]+?)[,;]? ?# ?([^()]+)\)$/;
 const KINDS: [RegExp, Format, Medium][] = [
   [/^(e ?audio|audio ?book$|audible|digital audio)/, 'audiobook', 'book'],
@@ -32,21 +33,30 @@ const DATE_FORMATS = ['y-M-d', 'd-M-yyyy', 'M-d-yyyy', 'd-MMM-yyyy', 'd-MMMM-yyy
 
 function wholeNumber(label: string, text: string, most: number): number | undefined {
   if (!text) return undefined;
-  const digits = text.replace(/[.,]0{1,2}$/, '').replace(/(?<=\d)[, '](?=\d{3}\b)/g, '');
+  const digits = text
+    .normalize('NFKC')
+    .replace(/[.,]0{1,2}$/, '')
+    .replace(/(?<=^[1-9]\d{0,2})[., '](?=\d{3}\b)/g, '');
   if (!/^\d+$/.test(digits) || Number(digits) > most) {
     throw invalid(`${label} must be a whole number from 0 to ${most}, not ${quoted(text)}.`);
   }
   return Number(digits);
 }
 
-function readYear(text: string): number | null {
-  const number = /^(-?\d{1,4})(?:[.,]0+)?$/.exec(text.replace(/^([12]),(?=\d{3})/, '$1'));
+function readYear(cell: string): number | null {
+  const text = cell.normalize('NFKC');
+  const number = /^(-?\d{1,4})(?:[.,]0+)?$/.exec(text.replace(/^([12])[., '](?=\d{3})/, '$1'));
   return number && Number(number[1]) <= 2200 ? Number(number[1]) || null : yearIn(text);
 }
 
 /** A day in any usual spelling that has one meaning. `03/04/2026` has two. */
 function readDay(text: string): Date | undefined {
-  const day = text.replace(/[T ]\d\d?:.*$/, '').replace(/[\s/.,]+/g, '-');
+  // A spreadsheet's count of days, from 1982 to 2064.
+  if (/^[3-5]\d{4}$/.test(text)) return new Date(Date.UTC(1899, 11, 30 + Number(text), 12));
+  const day = text
+    .normalize('NFKC')
+    .replace(/[T ]\d\d?:.*$/, '')
+    .replace(/[\s/.,]+/g, '-');
   const formats = /^\d{4}-/.test(day) ? DATE_FORMATS.slice(0, 1) : DATE_FORMATS.slice(1);
   const readings = formats.map((format) => DateTime.fromFormat(day, format, { zone: 'utc', locale: 'en-US' }));
   const noons = new Set(readings.filter(({ isValid }) => isValid).map((date) => date.set({ hour: 12 }).toMillis()));
@@ -83,7 +93,7 @@ function readCopies(values: Values, warnings: string[]): Item[] {
     branches: [values.library],
     callNumber: values.callNumber,
     barcode: place ? '' : values.barcode,
-    state: 'on_shelf',
+    state: null,
   }));
 }
 
@@ -96,6 +106,9 @@ export function entryFromCsv(row: CsvRow<CatalogueColumn>): Entry {
     values[column] = column !== 'title' && NO_VALUE.test(cell) ? '' : cleanText(clip(lines, MAX_LENGTHS.description));
   }
   if (!values.title) throw invalid('The row has no title.');
+  if (SUM_LABEL.test(values.title) && !values.author && !values.isbn && !values.library) {
+    throw invalid('The row is a total, not a title.');
+  }
 
   const warnings: string[] = [];
   /** Passes on what was read from a cell, with a warning when the cell held something else. */
@@ -134,7 +147,7 @@ export function entryFromCsv(row: CsvRow<CatalogueColumn>): Entry {
   return checked({
     at: row.line,
     fields,
-    controlNumber: null,
+    controlNumber: values.controlNumber || null,
     addedAt: from(values.added, addedAt, 'is not clearly one day. Write it like 2026-03-31.'),
     loans: wholeNumber('Loans', values.loans, MAX_LOANS),
     items,

@@ -5,11 +5,10 @@ import { plainVolume } from '@library/domain/catalogue/works';
 import { invalid } from '@library/domain/errors';
 import { toIsbn13 } from '@library/domain/isbn';
 import { allValues, control, fieldsOf, valuesOf, type MarcField, type MarcRecord } from '../../../formats/marc/record';
-import { checked, cleanText, clip, quoted, yearIn, type Entry } from './entry';
+import { checked, cleanText, quoted, yearIn, type Entry } from './entry';
 import { readItems, type ItemLayout } from './marcItems';
 import { codedCategory, kindOf } from './marcKind';
 
-const MAX_CONTROL_NUMBER = 100;
 const CLOSING_PUNCTUATION = ' /:;=,،';
 
 /** A subfield without the punctuation that cataloguing rules put before the next one. */
@@ -61,7 +60,8 @@ function enteredOn(fixed: string): Date | undefined {
 
 function controlNumberOf(record: MarcRecord): string | null {
   const number = cleanText(control(record, '001'));
-  return number ? clip(`(${cleanText(control(record, '003'))})${number}`, MAX_CONTROL_NUMBER) : null;
+  const system = cleanText(control(record, '003'));
+  return number ? (system && `(${system})`) + number : null;
 }
 
 function refuseOtherRecords(record: MarcRecord): void {

@@ -60,6 +60,7 @@ export const catalogueImporter: Importer<CatalogueColumn> = {
       if (!options.dryRun) await flushIndexing(region.db);
     }
     report.warnings.unshift(...branches.warnings());
+    if (branches.unknown.size) report.unknownBranches = [...branches.unknown.keys()];
     if (!options.dryRun && report.created >= LARGE_CHANGE) await refreshStatistics(region.db);
   },
 };

@@ -16,7 +16,7 @@ const GONE = /withdrawn|discard|weed|deleted/i;
 const SIRSI_AWAY = /^(checked-?out|lost|missing|in-?transit|in-?proc|on-?order|holds|repair|bindery|damaged)/i;
 
 /** What a status in words means for lending. */
-export function stateOfStatus(status: string): Item['state'] {
+function stateOfStatus(status: string): Item['state'] {
   if (GONE.test(status)) return 'withdrawn';
   return ON_SHELF.test(status.trim()) ? 'on_shelf' : 'unavailable';
 }
