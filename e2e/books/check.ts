@@ -17,7 +17,7 @@ export const HOSTS = {
 export type HostName = keyof typeof HOSTS;
 
 /** So that no single call to the browser runs for minutes. */
-const BATCH = 20;
+const BATCH = 8;
 
 type Probe = typeof probe;
 type Check = 'pageThrough' | 'followContents' | 'disturb';

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import { build } from 'esbuild';
 import fastify from 'fastify';
@@ -5,7 +6,7 @@ import fastify from 'fastify';
 /** Serves a folder on this machine, with an empty page at `/blank`. */
 export async function serveFolder(root: string) {
   const server = fastify({ forceCloseConnections: true });
-  await server.register(fastifyStatic, { root });
+  await server.register(fastifyStatic, { root, maxAge: '1h' });
   server.get('/blank', (_request, reply) =>
     reply.type('text/html').send('<!doctype html><meta charset="utf-8"><body>'),
   );
@@ -15,8 +16,9 @@ export async function serveFolder(root: string) {
 /** A module as one script, whose exports are the global `name`. */
 export async function bundleForPage(entry: URL, name: string): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [decodeURIComponent(entry.pathname)],
+    entryPoints: [fileURLToPath(entry)],
     bundle: true,
+    minify: true,
     write: false,
     globalName: name,
     footer: { js: `window.${name} = ${name};` },

@@ -1,5 +1,6 @@
 /** A bare host for the engine, standing where the app does. It runs in the browser. */
 import type { BookManifest } from '@library/domain/book';
+import type {} from '@library/viewer/webView';
 import { supplyPart, type BookReader } from '@library/viewer/book/files';
 import { startEngine } from '@library/viewer/engine/engine';
 import { fontListOf } from '@library/viewer/faces';
@@ -17,6 +18,16 @@ export const LOOK: Look = {
   animate: false,
 };
 
+/** A book on a server, whose pictures and fonts become blobs as they do in the web app. */
+export function overHttp(base: string): BookReader {
+  const urls = new Map<string, Promise<string>>();
+  const asBlob = async (file: string) => URL.createObjectURL(await (await fetch(base + file)).blob());
+  return {
+    text: async (file) => (await fetch(base + file)).text(),
+    url: (file) => urls.get(file) ?? urls.set(file, asBlob(file)).get(file)!,
+  };
+}
+
 export class Host {
   /** The engine's own document. */
   readonly document: Document;
@@ -30,7 +41,7 @@ export class Host {
     readonly manifest: BookManifest,
     private readonly reader: BookReader,
   ) {
-    if ('receiveCommand' in window) {
+    if (location.protocol === 'file:') {
       Object.assign(window, { ReactNativeWebView: { postMessage: (json: string) => this.receive(JSON.parse(json)) } });
       this.document = document;
       this.send = (command) => window.receiveCommand(JSON.parse(JSON.stringify(command)));

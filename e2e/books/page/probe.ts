@@ -3,7 +3,7 @@ import { toLocator, toSpot, type Locator } from '@library/viewer/book/locator';
 import { BookMap } from '@library/viewer/book/map';
 import type { Look, Spot } from '@library/viewer/protocol';
 import type { UnpackedBook } from '../unpack';
-import { Host, LOOK } from './host';
+import { Host, LOOK, overHttp } from './host';
 import { Sight, type Piece, type Sighting } from './sight';
 
 const UPRIGHT = [390, 740] as const;
@@ -22,13 +22,8 @@ export interface Opening {
 }
 
 export async function open({ book: { manifest, texts }, base, locator, look }: Opening): Promise<void> {
-  const urls = new Map<string, Promise<string>>();
-  const asBlob = async (file: string) => URL.createObjectURL(await (await fetch(base + file)).blob());
-  host = new Host(manifest, {
-    text: async (file) => texts[file]!,
-    url: (file) =>
-      base.startsWith('file:') ? base + file : (urls.get(file) ?? urls.set(file, asBlob(file)).get(file)!),
-  });
+  const onDisk = { text: async (file: string) => texts[file]!, url: (file: string) => base + file };
+  host = new Host(manifest, base.startsWith('file:') ? onDisk : overHttp(base));
   map = new BookMap(manifest);
   host.resize(...UPRIGHT);
   await host.open(locator ? toSpot(manifest, map, locator) : { part: 0, offset: 0 }, look);
@@ -44,7 +39,9 @@ function sightOf(frame: HTMLIFrameElement): Sight {
 const offsetOf = ({ piece, within }: Sighting) => piece.offset + within;
 const isPicture = ({ node }: Piece) => node.nodeType !== Node.TEXT_NODE;
 const quote = ({ piece, within }: Sighting) =>
-  isPicture(piece) ? 'a picture' : JSON.stringify(piece.node.textContent!.slice(within, within + 30));
+  isPicture(piece)
+    ? 'a picture'
+    : JSON.stringify(piece.node.textContent!.slice(within, within + 30).replace(/[\ud800-\udfff]/g, ''));
 const nameOf = (part: number) => `${host.manifest.parts[part]!.file} (${host.manifest.parts[part]!.href})`;
 const go = (to: Spot) => host.move({ type: 'go', to });
 const turn = (step: 1 | -1) => host.move({ type: 'turn', step });
@@ -54,6 +51,8 @@ export async function pageThrough(parts: number[]) {
   const faults: string[] = [];
   const totals = { pages: 0, characters: 0 };
   for (const part of parts) {
+    // WebKit takes a page that never yields for one that has hung.
+    await new Promise((resolve) => setTimeout(resolve));
     if (host.page.first.part !== part || host.page.first.offset) await go({ part, offset: 0 });
     const sight = sightOf(shownFrames()[0]!);
     const { chars, fixed } = host.manifest.parts[part]!;

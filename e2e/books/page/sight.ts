@@ -81,7 +81,7 @@ export class Sight {
       const sees = this.judge(piece.node, window, scrolls);
       const whole = boxes.every(sees);
       return this.characters(piece)
-        .filter((within) => whole || sees(this.boxesOf(piece.node, within).at(-1)))
+        .filter((within) => whole || sees(this.boxNear(piece.node, within)))
         .map((within) => ({ piece, within }));
     });
   }
@@ -97,6 +97,12 @@ export class Sight {
       ({ float, position, display }) => float !== 'none' || position === 'absolute' || /table|flex|grid/.test(display),
     );
     this.pieces.push({ node, offset, free });
+  }
+
+  /** WebKit gives no box to the second letter of a ligature, which is wherever the first is. */
+  private boxNear(node: Piece['node'], within: number): DOMRect | undefined {
+    const box = this.boxesOf(node, within).at(-1);
+    return box ?? (/\S/.test(node.textContent![within - 1] ?? '') ? this.boxNear(node, within - 1) : undefined);
   }
 
   private boxesOf(node: Piece['node'], within?: number): DOMRect[] {

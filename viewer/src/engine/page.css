@@ -42,6 +42,11 @@
   line-height: inherit !important;
 }
 
+/* Columns within a page's column lose text in WebKit, and are too narrow to read on a phone. */
+:root:not(#_) :is(div, section, article, aside, nav, main, blockquote, p, ul, ol, dl) {
+  columns: auto !important;
+}
+
 :root:not(#_) :is(pre, pre *) {
   white-space: pre-wrap !important;
   overflow: visible !important;
