@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../../theme';
+import { IconSet } from '../../theme/iconSet';
 import type { Ink } from './Text';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = ComponentProps<typeof IconSet>['name'];
 
 interface Props {
   name: IconName;
@@ -19,7 +19,7 @@ export function Icon({ name, size = 20, ink = 'inkSoft', color }: Props): ReactE
   const colors = useColors();
   return (
     <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={color ?? colors[ink]} />
+      <IconSet name={name} size={size} color={color ?? colors[ink]} />
     </View>
   );
 }
