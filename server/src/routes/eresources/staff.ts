@@ -1,10 +1,10 @@
 import { MAX_MEDIA_BYTES } from '@library/domain/eresources';
-import { invalid } from '@library/domain/errors';
 import { idParams, pageOf } from '@library/domain/schemas/common';
 import * as schemas from '@library/domain/schemas/eresource';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../http/types';
+import { MULTIPART, sentFile } from '../../http/uploads';
 import { describeEResource, describeUpload, pageEResources } from '../../services/eresources/listing';
 import { publishUpload, replaceFile, requireEResource, setLicences } from '../../services/eresources/publishing';
 import { discardUpload, receiveUpload, withUpload, type IncomingFile } from '../../services/eresources/uploads';
@@ -12,12 +12,10 @@ import { titleIdParams } from './file';
 
 const config = { access: 'staff' } as const;
 const tags = ['Staff: e-resources'];
-const MULTIPART = { consumes: ['multipart/form-data'], description: 'Send the file as the field `file`.' };
 
-async function sentFile(request: FastifyRequest): Promise<IncomingFile> {
+async function sentMedia(request: FastifyRequest): Promise<IncomingFile> {
   // One byte over the limit gets through, so that the service sees it and names the limit.
-  const part = request.isMultipart() && (await request.file({ limits: { fileSize: MAX_MEDIA_BYTES + 1, files: 1 } }));
-  if (!part) throw invalid('Choose a file to upload.');
+  const part = await sentFile(request, MAX_MEDIA_BYTES + 1);
   return { name: part.filename, content: part.file };
 }
 
@@ -54,7 +52,7 @@ export const staffRoutes: Routes = async (app, { region }) => {
       },
     },
     async (request, reply) => {
-      const upload = await receiveUpload(region, await sentFile(request));
+      const upload = await receiveUpload(region, await sentMedia(request));
       return reply.code(201).send(await describeUpload(region, upload));
     },
   );
@@ -99,7 +97,7 @@ export const staffRoutes: Routes = async (app, { region }) => {
     { config, schema: { ...one, ...MULTIPART, summary: 'Replace the file' } },
     async (request) => {
       const { titleId } = await requireEResource(region, request.params.titleId);
-      await withUpload(region, await sentFile(request), ({ id }) => replaceFile(region, titleId, id, request.staff));
+      await withUpload(region, await sentMedia(request), ({ id }) => replaceFile(region, titleId, id, request.staff));
       return describeEResource(region, titleId);
     },
   );
