@@ -39,9 +39,3 @@ export type AuditEntry = z.infer<typeof auditEntrySchema>;
 /** A long log is not counted to its end: `more` says that there are entries beyond `total`. */
 export const auditPageSchema = pageOf(auditEntrySchema).extend({ more: z.boolean() });
 export type AuditPage = z.infer<typeof auditPageSchema>;
-
-export const waitingWorkSchema = z.record(
-  z.enum(['toFetch', 'ready', 'toClear', 'overdue', 'undecidedRequests']),
-  z.number(),
-);
-export type WaitingWork = z.infer<typeof waitingWorkSchema>;

@@ -1,4 +1,4 @@
-import type { WaitingWork } from '@library/domain/schemas/staff';
+import type { WaitingWork } from '@library/domain/schemas/desk';
 import {
   ArchiveRestore,
   BookCheck,

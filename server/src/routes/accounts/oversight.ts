@@ -1,4 +1,5 @@
-import { auditPageSchema, auditQuery, waitingWorkSchema } from '@library/domain/schemas/staff';
+import { waitingWorkSchema } from '@library/domain/schemas/desk';
+import { auditPageSchema, auditQuery } from '@library/domain/schemas/staff';
 import type { Routes } from '../../http/types';
 import { readAuditLog } from '../../services/accounts/auditLog';
 import { countWaitingWork } from '../../services/lending/waitingWork';

@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
-import { addMember, PASSWORD } from './support/factories';
-import { openTestRegion } from './support/region';
+import { addMember, PASSWORD } from '../support/factories';
+import { openTestRegion } from '../support/region';
 
 const region = await openTestRegion();
 const app = await region.app();
