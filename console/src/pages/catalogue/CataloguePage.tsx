@@ -15,7 +15,7 @@ import { TitleForm } from './TitleForm';
 import { fullTitle, imprint } from './wording';
 
 const COLUMNS: Column<CatalogueRow>[] = [
-  { header: 'Title', cell: (row) => <span className="line-clamp-2">{fullTitle(row)}</span> },
+  { header: 'Title', cell: fullTitle },
   { header: 'Author', cell: (row) => row.author },
   { header: 'Published', cell: (row) => <span className="text-ink-soft">{imprint(row)}</span> },
   {

@@ -49,7 +49,7 @@ function Setting({ label, value = '', blank, choices, onChange }: SettingProps):
         id={id}
         value={value}
         onChange={({ target }) => onChange(target.value)}
-        className={`control ${value ? '' : 'text-ink-soft'}`}
+        className={`control truncate ${value ? '' : 'text-ink-soft'}`}
       >
         <Options blank={blank} choices={choices} />
       </select>
