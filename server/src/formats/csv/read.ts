@@ -98,7 +98,7 @@ export async function readCsv<Key extends string>(
         const cell = cells[mapping[key] ?? -1] ?? '';
         values[key] = columns[key].secret || !cell ? cell : cellText(cell);
       }
-      yield { ...row, values };
+      yield { values, ...row };
     }
   }
   return { headers, mapping, rows: rows() };

@@ -28,8 +28,8 @@ async function saveLoans(run: Run, { loans }: Memory, batchSize: number): Promis
 async function importEntries(run: Run, branches: Branches): Promise<void> {
   const batchSize = BATCH_SIZE[run.region.settings.databaseUrl ? 'postgres' : 'embedded'];
   const memory: Memory = { listed: new Map(), loans: new Map() };
-  const save = async (entries: Entry[]): Promise<void> => {
-    const outcomes = await run.write((region) => saveEntries(region, entries, branches, memory));
+  const save = async (entries: Entry[], onLongWait: () => void): Promise<void> => {
+    const outcomes = await run.write((region) => saveEntries(region, entries, branches, memory, onLongWait));
     for (const outcome of outcomes) run.count(outcome);
     for (const { at, warnings } of entries) for (const warning of warnings) run.warn(at, warning);
   };
@@ -39,8 +39,10 @@ async function importEntries(run: Run, branches: Branches): Promise<void> {
   try {
     for await (const entries of readEntries(run, batchSize)) {
       await saving;
-      saving = save(entries);
-      saving.catch(() => {});
+      await new Promise<void>((readOn) => {
+        saving = save(entries, readOn);
+        saving.catch(() => readOn());
+      });
     }
   } finally {
     await saving;

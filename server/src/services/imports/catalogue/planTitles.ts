@@ -49,7 +49,6 @@ export class TitlePlan {
 
   private create({ fields, controlNumber, addedAt }: Entry, signature: WorkSignature): KnownTitle {
     const row: KnownTitle = {
-      ...fields,
       id: '',
       workId: this.workFor(signature),
       workKey: signature.key,
@@ -58,6 +57,8 @@ export class TitlePlan {
       editedFields: [],
       formerKey: null,
       addedAt: addedAt && addedAt < this.now ? addedAt : this.now,
+      // Last, because V8 is many times slower at adding properties after a spread.
+      ...fields,
     };
     this.created.add(row);
     this.file({ row, signature });

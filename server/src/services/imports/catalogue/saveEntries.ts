@@ -23,12 +23,16 @@ async function giveIds(db: Db, plan: TitlePlan): Promise<void> {
   for (const row of [...plan.created, ...plan.updated]) row.workId = works.get(row.workId) ?? row.workId;
 }
 
-/** Saves a batch with a few statements, in the caller's transaction, and says what each entry did. */
+/**
+ * Saves a batch with a few statements, in the caller's transaction, and says what each entry did.
+ * `onLongWait` is called as the slowest statement goes to the database.
+ */
 export async function saveEntries(
   { db, now }: Region,
   entries: Entry[],
   branches: Branches,
   memory: Memory,
+  onLongWait: () => void,
 ): Promise<Outcome[]> {
   await bulk.beginBatch(db);
   const signatures = entries.map(({ fields }) => workSignature(fields));
@@ -52,7 +56,7 @@ export async function saveEntries(
     const listed = memory.listed.get(id) ?? [];
     for (const item of items) {
       const libraryId = branches.libraryOf(item, at);
-      const changed = libraryId && copies.add(row.id, { ...item, libraryId }, listed, warnings);
+      const changed = libraryId && copies.add(row.id, { libraryId, ...item }, listed, warnings);
       if (changed && outcome === 'unchanged') outcome = 'updated';
     }
     // A copy of the array has no spare room, which halves what a large file's import remembers.
@@ -66,6 +70,7 @@ export async function saveEntries(
     }
     return outcome;
   });
+  onLongWait();
   await bulk.insertCopies(db, copies.created);
   await bulk.updateCopies(db, [...copies.updated.values()]);
   return outcomes;
