@@ -57,6 +57,9 @@ export const REQUEST_RULES = {
   note: atMost(MAX_REQUEST_NOTE),
 } satisfies Record<string, FieldRule>;
 
+/** A catalogue record's year as the form's text. One that the form would refuse is left out. */
+export const prefilledYear = (year: number | null): string => (year && year >= FIRST_REQUEST_YEAR ? String(year) : '');
+
 export const yearRule =
   (thisYear: number): FieldRule =>
   (text) => {

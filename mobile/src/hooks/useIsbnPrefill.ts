@@ -1,4 +1,5 @@
 import { compactIsbn, hasIsbnLength } from '@library/domain/isbn';
+import { prefilledYear } from '@library/domain/requests';
 import type { IsbnMatch } from '@library/domain/schemas/request';
 import { useQuery } from '@tanstack/react-query';
 import type { FormikProps } from 'formik';
@@ -8,6 +9,11 @@ import { lookUpIsbn } from '../api/requests';
 import type { RequestValues } from './useRequestForm';
 
 const PREFILLED = ['title', 'author', 'publisher', 'year'] as const;
+
+function textOf(match: IsbnMatch | undefined, name: (typeof PREFILLED)[number]): string {
+  if (!match) return '';
+  return name === 'year' ? prefilledYear(match.year) : match[name];
+}
 
 /**
  * Fills the form from the catalogue once its ISBN is whole, and takes that back when the ISBN changes. What the member
@@ -24,8 +30,8 @@ export function useIsbnPrefill({ values, setValues }: FormikProps<RequestValues>
     if (match === before) return;
     applied.current = match;
     void setValues((current) => {
-      const ours = PREFILLED.filter((name) => !current[name].trim() || current[name] === String(before?.[name]));
-      return { ...current, ...Object.fromEntries(ours.map((name) => [name, String(match?.[name] ?? '')])) };
+      const ours = PREFILLED.filter((name) => !current[name].trim() || current[name] === textOf(before, name));
+      return { ...current, ...Object.fromEntries(ours.map((name) => [name, textOf(match, name)])) };
     });
   }, [match, setValues]);
 

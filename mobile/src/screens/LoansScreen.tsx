@@ -1,5 +1,6 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { MembersOnly } from '../components/kit/MembersOnly';
 import { Screen } from '../components/kit/Screen';
 import { CurrentLoans } from '../components/lending/CurrentLoans';
@@ -25,7 +26,7 @@ export default function LoansScreen(): ReactElement {
               tabBarInactiveTintColor: inkSoft,
               tabBarStyle: styles.bar,
               tabBarItemStyle: styles.tab,
-              tabBarLabelStyle: typeScale.label,
+              tabBarLabelStyle: styles.label,
             }}
           >
             <Tab.Screen name="CurrentLoans" component={CurrentLoans} options={{ title: 'Current loans' }} />
@@ -40,5 +41,6 @@ export default function LoansScreen(): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   bar: { elevation: 0, boxShadow: 'none', borderBottomWidth: 1, borderColor: colors.line },
+  label: { ...typeScale.label, fontFamily: Platform.select({ web: 'System' }) },
   tab: { paddingHorizontal: space.xs },
 }));

@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS } from '@library/domain/limits';
+import { DAY_MS } from '@library/domain/limits';
 import type { Loan } from '@library/domain/schemas/loan';
 import type { Reservation } from '@library/domain/schemas/reservation';
 import dayjs from 'dayjs';
 import type { Tone } from '../theme';
-import { counted } from './counts';
+import { timeLeft } from './durations';
 
 const SOON_DAYS = 3;
 
@@ -20,21 +20,17 @@ export const spellMoment = (instant: string): string => dayjs(instant).format('d
 
 const urgency = (days: number): Tone => (days <= SOON_DAYS ? 'caution' : 'good');
 
-/** What is left of an e-loan: "14 days left", "5 hours left". */
-export function timeLeft(dueAt: string, now: number): Status {
-  const left = Date.parse(dueAt) - now;
-  if (left <= 0) return { label: 'Expired', tone: 'plain' };
-  const days = Math.round(left / DAY_MS);
-  const amount = left < DAY_MS ? counted(Math.ceil(left / HOUR_MS), 'hour') : counted(days, 'day');
-  return { label: `${amount} left`, tone: urgency(days) };
-}
-
 export function loanStatus({ state, kind, dueAt, returnedAt }: Loan, now: number): Status {
   if (returnedAt) return { label: returnedAt > dueAt ? 'Returned late' : 'Returned', tone: 'plain' };
-  if (state === 'expired') return { label: 'Expired', tone: 'plain' };
-  if (kind === 'eresource') return timeLeft(dueAt, now);
+  const left = Date.parse(dueAt) - now;
+  if (kind === 'eresource') {
+    const ended = state === 'expired' || left <= 0;
+    return ended
+      ? { label: 'Expired', tone: 'plain' }
+      : { label: timeLeft(left), tone: urgency(Math.round(left / DAY_MS)) };
+  }
   // Print is due at the end of the library's day, so the whole days before that instant are the library's days.
-  const days = Math.floor((Date.parse(dueAt) - now) / DAY_MS);
+  const days = Math.floor(left / DAY_MS);
   if (state === 'overdue' || days < 0) return { label: 'Overdue', tone: 'bad' };
   return { label: `Due ${['today', 'tomorrow'][days] ?? `in ${days} days`}`, tone: urgency(days) };
 }
@@ -58,11 +54,11 @@ export const reservationStatus = ({ state }: Reservation): Status => RESERVATION
 
 export function reservationDetail(reservation: Reservation): string {
   const { state, position, inTransit, readyUntil, createdAt, pickupLibraryName: pickup } = reservation;
-  if (state === 'ready') return `${pickup ? `Pick it up at ${pickup}` : 'Borrow it'} by ${spellMoment(readyUntil!)}`;
+  if (state === 'ready') return `${pickup ? `Pick it up at ${pickup}\n` : 'Borrow it '}by ${spellMoment(readyUntil!)}`;
   if (state === 'lapsed') return `Not ${pickup ? 'picked up' : 'borrowed'} by ${spellMoment(readyUntil!)}`;
   if (state !== 'waiting') return `Placed ${spellDay(createdAt)}`;
   const place = `Position ${position} in the queue`;
-  return pickup ? `${place} · ${inTransit ? 'On its way to' : 'Pickup at'} ${pickup}` : place;
+  return pickup ? `${place}\n${inTransit ? 'On its way to' : 'Pickup at'} ${pickup}` : place;
 }
 
 /** At most the last four characters, and never more than half. */

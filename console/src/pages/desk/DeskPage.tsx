@@ -1,5 +1,5 @@
 import type { Desk } from '@library/domain/schemas/desk';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { Navigate, Route, Routes, useNavigate } from 'react-router';
 import { Options } from '../../components/kit/Filters';
 import { Page, Tabs } from '../../components/kit/Page';
@@ -22,7 +22,7 @@ const TABS = [
 /** Function keys, because a scanner types every other key. */
 function useModeKeys(): void {
   const navigate = useNavigate();
-  useEffect(() => {
+  useLayoutEffect(() => {
     const onKey = (event: KeyboardEvent): void => {
       const tab = TABS.find(({ key }) => key && key === event.key);
       if (!tab || event.altKey || event.ctrlKey) return;

@@ -1,9 +1,11 @@
 import { ScanBarcode } from 'lucide-react';
-import { useEffect, useId, useRef, useState, type FormEvent, type ReactElement } from 'react';
+import { useId, useLayoutEffect, useRef, useState, type FormEvent, type ReactElement } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Notice } from '../../components/kit/States';
 
 const MAX_FAILURES_SHOWN = 5;
+/** Someone scanning a pile of books looks up late, so the next scans leave a failure in view for this long. */
+const FAILURE_KEPT_MS = 20_000;
 
 interface Props {
   label: string;
@@ -17,10 +19,9 @@ export function ScanField({ label, onScan, onEscape }: Props): ReactElement {
   const id = useId();
   const input = useRef<HTMLInputElement>(null);
   const lastScan = useRef(Promise.resolve());
-  const [pending, setPending] = useState(0);
-  const [failures, setFailures] = useState<string[]>([]);
+  const [failures, setFailures] = useState<{ text: string; at: number }[]>([]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     input.current?.focus();
     const onKey = ({ key, ctrlKey, metaKey, target }: KeyboardEvent): void => {
       const typing = (target as Element).closest('input, textarea, dialog');
@@ -37,16 +38,17 @@ export function ScanField({ label, onScan, onEscape }: Props): ReactElement {
     field.value = '';
     field.focus();
     if (!code) return;
-    // In a quick run of scans, one's failure stays in view while the rest go through.
-    if (pending === 0) setFailures([]);
-    setPending((count) => count + 1);
+    setFailures((earlier) =>
+      earlier.filter(({ text, at }) => !text.includes(code) && Date.now() - at < FAILURE_KEPT_MS),
+    );
     lastScan.current = lastScan.current
       .then(() => onScan(code))
       .catch(({ message }: Error) => {
-        const failure = message.includes(code) ? message : `${code}: ${message}`;
-        setFailures((earlier) => [...new Set([failure, ...earlier])].slice(0, MAX_FAILURES_SHOWN));
-      })
-      .finally(() => setPending((count) => count - 1));
+        const text = message.includes(code) ? message : `${code}: ${message}`;
+        setFailures((earlier) =>
+          [{ text, at: Date.now() }, ...earlier.filter((other) => other.text !== text)].slice(0, MAX_FAILURES_SHOWN),
+        );
+      });
   }
 
   return (
@@ -74,9 +76,9 @@ export function ScanField({ label, onScan, onEscape }: Props): ReactElement {
           Enter
         </Button>
       </div>
-      {failures.map((failure) => (
-        <div key={failure} className="mt-1.5">
-          <Notice>{failure}</Notice>
+      {failures.map(({ text }) => (
+        <div key={text} className="mt-1.5">
+          <Notice>{text}</Notice>
         </div>
       ))}
     </form>

@@ -1,6 +1,6 @@
 import type { Member } from '@library/domain/schemas/member';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import Barcode from 'react-native-barcode-svg';
 import { useRegion } from '../../hooks/useRegion';
 import { parchment, radius, space, themedStyles } from '../../theme';
@@ -8,16 +8,22 @@ import { maskedNumber } from '../../wording/loans';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
 
-const BAR_WIDTH = 2;
+const WIDEST_BAR = 2;
 const BAR_HEIGHT = 104;
-/** Code 128 needs ten blank bars' widths on each side. */
-const QUIET_ZONE = 10 * BAR_WIDTH;
+
+/** The width of the thinnest bar. It is a whole number of pixels, since scanners misread bars with blurred edges. */
+function barWidth(token: string, room: number): number {
+  // 11 for each pair of digits, 35 for the start, check and stop symbols, and a blank 10 on each side.
+  const bars = 11 * Math.ceil(token.length / 2) + 35 + 2 * 10;
+  const density = PixelRatio.get();
+  return Math.max(1, Math.floor(Math.min(WIDEST_BAR, room / bars) * density)) / density;
+}
 
 /** The card itself. Its lower half is dark on white in both themes, since that is what scanners read. */
 export function CardFace({ member, token }: { member: Member; token: string }): ReactElement {
   const styles = useStyles();
   const region = useRegion();
-  const [width, setWidth] = useState<number>();
+  const [width, setWidth] = useState(Infinity);
   return (
     <View style={styles.card}>
       <View style={styles.top}>
@@ -46,14 +52,13 @@ export function CardFace({ member, token }: { member: Member; token: string }): 
         <Barcode
           value={token}
           format="CODE128"
-          singleBarWidth={BAR_WIDTH}
-          maxWidth={width && width - 2 * QUIET_ZONE}
+          singleBarWidth={barWidth(token, width)}
           height={BAR_HEIGHT}
           lineColor={parchment.ink}
           backgroundColor={parchment.card}
         />
         <Text kind="label" centered style={styles.digits}>
-          {token.replace(/.{4}(?=.)/g, '$& ')}
+          {token.replace(/.{3}(?=.)/g, '$& ')}
         </Text>
       </View>
     </View>

@@ -19,7 +19,7 @@ export function StatusBox({ tone, icon, heading, detail, children }: Props): Rea
   return (
     <View style={[styles.box, { backgroundColor }]}>
       <Icon name={icon} size={22} color={color} />
-      <View role="status" aria-live="polite" style={styles.text}>
+      <View aria-live="polite" style={styles.text}>
         <Text kind="label" style={{ color }}>
           {heading}
         </Text>

@@ -1,4 +1,5 @@
 import { E_LOAN_DAYS, MINUTE_MS } from '@library/domain/limits';
+import { prefilledYear } from '@library/domain/requests';
 import type { Loan } from '@library/domain/schemas/loan';
 import type { Reservation } from '@library/domain/schemas/reservation';
 import type { TitleDetail } from '@library/domain/schemas/title';
@@ -144,7 +145,7 @@ function PrintOffer({ title, busy, run }: OfferProps): ReactElement {
 function NotHeld({ title: { isbn, title, author, publisher, year } }: { title: TitleDetail }): ReactElement {
   const navigation = useNavigation();
   const member = useMember();
-  const book = { isbn: isbn ?? undefined, title, author, publisher, year: year?.toString() };
+  const book = { isbn: isbn ?? undefined, title, author, publisher, year: prefilledYear(year) };
   return (
     <>
       <StatusBox tone="plain" icon="remove-circle-outline" heading="Not held" detail="You can ask us to buy it" />

@@ -33,6 +33,8 @@ create index reservations_open on reservations (title_id, id) where state in ('w
 create unique index reservations_one_each on reservations (member_id, title_id) where state in ('waiting', 'ready');
 create unique index reservations_copy on reservations (copy_id) where copy_id is not null;
 create index reservations_ready on reservations (ready_until) where state = 'ready';
+-- Queues pass over suspended members, who are few.
+create index members_suspended on members (id) where status = 'suspended';
 
 create table copies_to_clear (
   copy_id bigint primary key references copies on delete cascade,

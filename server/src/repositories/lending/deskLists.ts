@@ -3,26 +3,24 @@ import type { DeskList, DeskTask } from '@library/domain/schemas/desk';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/tables';
 import { atLibraries, type LibraryScope } from './places';
+import { IS_IN_LINE } from './reservations';
 
 /** Each list as rows of `task_id`, `copy_id`, `reserved_for` and `at`, with the `rank` that it is read in. */
 const TASKS: Record<DeskList, (scope: LibraryScope) => RawBuilder<unknown>> = {
   // A library's first shelf copy of a title pairs with the first in line, its second with the second, and so on.
   'to-fetch': (scope) => sql`
-    with line as (
-      select r.id, r.title_id, r.pickup_library_id, r.created_at,
-        row_number() over (partition by r.title_id order by r.id) as place
-      from reservations r
-      where r.state = 'waiting' and r.copy_id is null and r.pickup_library_id is not null
-        and r.member_id not in (select id from members where status = 'suspended')
-    ), shelf as (
+    with shelf as (
       select id, title_id, call_number, row_number() over (partition by title_id, library_id order by id) as place
       from copies
-      where title_id = any(array(select title_id from line where place = 1))
-        and state = 'on_shelf' and ${atLibraries('library_id', scope)}
+      where state = 'on_shelf' and ${atLibraries('library_id', scope)} and title_id = any(array(
+        select title_id from reservations where state = 'waiting' and copy_id is null and pickup_library_id is not null))
     )
     select line.id as task_id, shelf.id as copy_id, b.name as reserved_for, line.created_at as at,
       shelf.call_number as rank
-    from line join shelf using (title_id, place) join libraries b on b.id = line.pickup_library_id`,
+    from shelf, lateral (
+      select r.id, r.pickup_library_id, r.created_at from reservations r
+      where r.title_id = shelf.title_id and ${IS_IN_LINE} order by r.id offset shelf.place - 1 limit 1
+    ) line left join libraries b on b.id = line.pickup_library_id`,
   ready: (scope) => sql`
     select r.id as task_id, r.copy_id, m.name as reserved_for, r.ready_until as at, m.name as rank
     from reservations r join members m on m.id = r.member_id
@@ -39,12 +37,13 @@ export async function countTasks(db: Db, list: DeskList, scope: LibraryScope): P
   return (await counted.execute(db)).rows[0]!.total;
 }
 
-export type TaskRow = Omit<DeskTask, 'at'> & { at: Date };
+export type TaskRow = Omit<DeskTask, 'at'> & { at: Date; total: number };
 
 export async function pageTasks(db: Db, list: DeskList, libraryId: string, page: number): Promise<TaskRow[]> {
   const { rows } = await sql<TaskRow>`
-    select c.barcode, t.title, t.author, c.call_number, task.reserved_for, task.at
-    from (select * from (${TASKS[list]([libraryId])}) every_task
+    select c.barcode, concat_ws(', ', t.title, nullif(t.volume, '')) as title, t.author, c.call_number,
+      task.reserved_for, task.at, task.total
+    from (select *, (count(*) over ())::int as total from (${TASKS[list]([libraryId])}) every_task
       order by rank, task_id limit ${PAGE_SIZE} offset ${(page - 1) * PAGE_SIZE}) task
     join copies c on c.id = task.copy_id join titles t on t.id = c.title_id
     order by rank, task_id`.execute(db);

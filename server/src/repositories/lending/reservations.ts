@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { Db, Tables } from '../../db/tables';
 import { licenceCounts } from '../licences';
 import { BRIEF_COLUMNS, type BriefColumns } from './titleBrief';
@@ -12,6 +12,12 @@ export interface ReservationDetails extends ReservationRow, BriefColumns {
 
 // Written out, not bound, so that the planner can use the partial indexes.
 const IS_OPEN = sql<boolean>`r.state in ('waiting', 'ready')`;
+
+/** Waiting, with no copy on its way, for a member who is not suspended. */
+export const IS_IN_LINE = sql<boolean>`r.state = 'waiting' and r.copy_id is null
+  and not exists (select from members m where m.id = r.member_id and m.status = 'suspended')`;
+
+const isLapsed = (now: Date): RawBuilder<boolean> => sql`r.state = 'ready' and r.ready_until <= ${now}`;
 
 const detailed = (db: Db) =>
   db
@@ -60,14 +66,12 @@ export function listReady(db: Db, titleId: string): Promise<ReservationRow[]> {
     .execute();
 }
 
-/** The earliest waiting members who are not suspended and have no copy on its way. */
 export function listNextInLine(db: Db, titleId: string, limit: number): Promise<ReservationRow[]> {
   return db
     .selectFrom('reservations as r')
-    .innerJoin('members as m', 'm.id', 'r.memberId')
-    .selectAll('r')
+    .selectAll()
     .where('r.titleId', '=', titleId)
-    .where(sql<boolean>`r.state = 'waiting' and r.copy_id is null and m.status = 'active'`)
+    .where(IS_IN_LINE)
     .orderBy('r.id')
     .limit(limit)
     .execute();
@@ -98,15 +102,21 @@ export async function updateReservation(db: Db, id: string, values: Updateable<T
   await db.updateTable('reservations').set(values).where('id', '=', id).execute();
 }
 
-/** Titles with a ready reservation past its time, or with an unused licence beside a waiting member. */
+/** Titles with a ready reservation past its time. */
+export async function listLapsedTitles(db: Db, now: Date): Promise<string[]> {
+  const { rows } = await sql<{ titleId: string }>`
+    select distinct r.title_id from reservations r where ${isLapsed(now)} order by 1`.execute(db);
+  return rows.map(({ titleId }) => titleId);
+}
+
+/** Those, and titles with an unused licence beside a waiting member. */
 export async function listUnsettledTitles(db: Db, now: Date, among?: string[]): Promise<string[]> {
   const chosen = among ? sql`r.title_id = any(${among}::bigint[])` : sql`true`;
   const { rows } = await sql<{ titleId: string }>`
-    select r.title_id from reservations r where r.state = 'ready' and r.ready_until <= ${now} and ${chosen}
+    select r.title_id from reservations r where ${isLapsed(now)} and ${chosen}
     union
     select e.title_id from eresources e
-    where e.title_id in (select r.title_id from reservations r join members m on m.id = r.member_id
-        where r.state = 'waiting' and r.pickup_library_id is null and m.status = 'active' and ${chosen})
+    where e.title_id in (select r.title_id from reservations r where ${IS_IN_LINE} and ${chosen})
       and e.licences > ${licenceCounts(now).activeLoans}
         + (select count(*) from reservations r where r.title_id = e.title_id and r.state = 'ready')
     order by 1`.execute(db);

@@ -7,8 +7,8 @@ import { findMemberByNumber, type MemberRow } from '../../repositories/members';
 import { tokenDigest } from '../../system/secrets';
 import type { Region } from '../region';
 
-// 66 random bits. Code 128 packs digits in pairs, so the barcode is 145 bars' widths: two pixels each on a phone.
-const TOKEN_DIGITS = 20;
+// Almost 60 random bits. Code 128 packs digits in pairs, so its thinnest bar is two points wide on a 360-point screen.
+const TOKEN_DIGITS = 18;
 const TOKEN_SHAPE = new RegExp(`^\\d{${TOKEN_DIGITS}}$`);
 
 /** A new token. Earlier ones stay good for the rest of their own minute, so one being scanned is not cut short. */

@@ -31,7 +31,7 @@ import { currentLoans, readLoan } from './loans';
 import { endReservation, routeCopy, WAITING } from './queue';
 import { toLoan } from './records';
 import { ownReservations } from './reservations';
-import { catchUp, settleTitle } from './settle';
+import { recordLapses, settleTitle } from './settle';
 import { refuseSecondLoan, takeStanding } from './standing';
 
 const PRINT_LOAN_DAYS = 21;
@@ -155,10 +155,8 @@ export async function deskTasks(
   list: DeskList,
   page: number,
 ): Promise<Page<DeskTask>> {
-  await catchUp(region);
-  const [rows, total] = await Promise.all([
-    pageTasks(region.db, list, libraryId, page),
-    countTasks(region.db, list, [libraryId]),
-  ]);
+  await recordLapses(region);
+  const rows = await pageTasks(region.db, list, libraryId, page);
+  const total = rows[0]?.total ?? (page > 1 ? await countTasks(region.db, list, [libraryId]) : 0);
   return { items: rows.map((row) => ({ ...row, at: row.at.toISOString() })), total, page, pageSize: PAGE_SIZE };
 }

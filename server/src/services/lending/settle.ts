@@ -44,6 +44,12 @@ export async function catchUp(region: Region, among?: string[]): Promise<void> {
   }
 }
 
+/** The part of `catchUp` that print needs, which is cheap however many holds are waiting. */
+export async function recordLapses(region: Region): Promise<void> {
+  for (const titleId of await reservations.listLapsedTitles(region.db, region.now()))
+    await settleTitle(region, titleId);
+}
+
 /** Brings every queue that a member stands in up to date: before showing them, and after reinstating the member. */
 export async function catchUpMember(region: Region, memberId: string): Promise<void> {
   const open = await reservations.listOpenReservations(region.db, memberId);

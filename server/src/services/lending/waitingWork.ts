@@ -1,16 +1,16 @@
-import type { WaitingWork } from '@library/domain/schemas/desk';
+import type { WaitingWork } from '@library/domain/schemas/staff';
 import { countOverdue, countTasks } from '../../repositories/lending/deskLists';
 import type { LibraryScope } from '../../repositories/lending/places';
 import { countRequests } from '../../repositories/lending/requests';
 import type { StaffUser } from '../../repositories/sessions';
 import type { Region } from '../region';
-import { catchUp } from './settle';
+import { recordLapses } from './settle';
 
 export const scopeOf = ({ role, libraryIds }: StaffUser): LibraryScope => (role === 'admin' ? 'all' : libraryIds);
 
 /** The dashboard's lending figures, for the libraries where `staff` works. */
 export async function countWaitingWork(region: Region, staff: StaffUser): Promise<WaitingWork> {
-  await catchUp(region);
+  await recordLapses(region);
   const { db, now } = region;
   const scope = scopeOf(staff);
   const [toFetch, ready, toClear, overdue, undecidedRequests] = await Promise.all([
