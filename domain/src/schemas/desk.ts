@@ -8,6 +8,15 @@ const scannedSchema = z.string().trim().min(1).max(200);
 
 export type DeskList = 'to-fetch' | 'ready' | 'to-clear';
 
+export const waitingWorkSchema = z.object({
+  toFetch: z.number(),
+  ready: z.number(),
+  toClear: z.number(),
+  overdue: z.number(),
+  undecidedRequests: z.number(),
+});
+export type WaitingWork = z.infer<typeof waitingWorkSchema>;
+
 export const deskSchema = z.object({
   timeZone: z.string(),
   today: z.iso.date(),

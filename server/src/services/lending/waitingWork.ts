@@ -1,4 +1,4 @@
-import type { WaitingWork } from '@library/domain/schemas/staff';
+import type { WaitingWork } from '@library/domain/schemas/desk';
 import { countOverdue, countTasks } from '../../repositories/lending/deskLists';
 import type { LibraryScope } from '../../repositories/lending/places';
 import { countRequests } from '../../repositories/lending/requests';
