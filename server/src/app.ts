@@ -8,6 +8,7 @@ import { enforceAccess } from './http/access';
 import { publishDocs } from './http/docs';
 import { answerErrors } from './http/errors';
 import { servePages } from './http/pages';
+import { limitRate } from './http/rateLimit';
 import { repeatWhileServing } from './http/timers';
 import { accountRoutes } from './routes/accounts';
 import { catalogueRoutes } from './routes/catalogue';
@@ -57,6 +58,7 @@ export async function buildApp(region: Region, extend?: (app: FastifyInstance) =
       reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
       done();
     });
+    await limitRate(api);
     enforceAccess(api, region);
     for (const routes of FEATURES) await api.register(routes, { region });
   });
