@@ -3,6 +3,7 @@ import { configure, render, screen, userEvent, waitFor } from '@testing-library/
 import { Platform } from 'react-native';
 import { http } from '../src/api/http';
 import { PasskeyOffer } from '../src/components/account/PasskeyOffer';
+import { PasskeyRow } from '../src/components/account/PasskeyRow';
 import { passkeysWork } from '../src/device/passkeys';
 import SignInScreen from '../src/screens/SignInScreen';
 import { usePasskeyOffer } from '../src/stores/passkeyOffer';
@@ -32,6 +33,7 @@ const ANSWERS = {
   'get /me/passkeys': { count: 0 },
   'post /me/passkeys/options': { challenge: 'to-make' },
   'post /me/passkeys': { count: 1 },
+  'delete /me/passkeys': { count: 0 },
 };
 const BACKING_OUT = Platform.select({ ios: 'User cancelled the passkey interaction', android: 'UserCancelled' });
 let sent;
@@ -100,4 +102,16 @@ test('a declined offer goes away for that member', async () => {
   await press('Not now');
   expect(screen.toJSON()).toBeNull();
   expect(usePasskeyOffer.getState()).toEqual({ declinedBy: '1' });
+});
+
+test('the row in Settings adds and removes passkeys', async () => {
+  beginSession(session);
+  show(<PasskeyRow />);
+  mockNative.create.mockResolvedValueOnce({ id: 'key' });
+  await userEvent.press(await screen.findByText('None yet'));
+  await press('Add a passkey');
+  await userEvent.press(await screen.findByText('1 added'));
+  await press('Remove all passkeys');
+  await screen.findByText('None yet');
+  expect(Object.keys(sent)).toContain('delete /me/passkeys');
 });
