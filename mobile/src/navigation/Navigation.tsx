@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { StackParams } from '../routes';
-import { useSession } from '../stores/session';
+import { useRefusal } from '../stores/session';
 import { useColors } from '../theme';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
@@ -12,16 +12,14 @@ const UNINTERRUPTED = ['Reader', 'Player', 'SignIn'];
 export function Navigation(): ReactElement {
   const colors = useColors();
   const navigation = useNavigationContainerRef<StackParams>();
+  const [ready, setReady] = useState(false);
+  const refused = useRefusal((state) => state.refused);
 
-  useEffect(
-    () =>
-      useSession.subscribe(({ token, member }, before) => {
-        const refused = before.token && !token && member;
-        if (refused && navigation.isReady() && !UNINTERRUPTED.includes(navigation.getCurrentRoute()?.name ?? ''))
-          navigation.navigate('SignIn');
-      }),
-    [navigation],
-  );
+  useEffect(() => {
+    if (!ready || !refused) return;
+    useRefusal.setState({ refused: false });
+    if (!UNINTERRUPTED.includes(navigation.getCurrentRoute()?.name ?? '')) navigation.navigate('SignIn');
+  }, [navigation, ready, refused]);
 
   const theme = useMemo(() => {
     const base = colors.dark ? DarkTheme : DefaultTheme;
@@ -33,7 +31,7 @@ export function Navigation(): ReactElement {
   }, [colors]);
 
   return (
-    <NavigationContainer ref={navigation} linking={linking} theme={theme}>
+    <NavigationContainer ref={navigation} linking={linking} theme={theme} onReady={() => setReady(true)}>
       <RootStack />
     </NavigationContainer>
   );

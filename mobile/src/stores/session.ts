@@ -19,8 +19,15 @@ export const useSession = create<SessionState>()(
 
 export const restoreSession = async (): Promise<void> => useSession.persist.rehydrate();
 export const beginSession = (session: Session): void => void useSession.setState(session);
-export const expireSession = (): void => void useSession.setState({ token: null });
 export const endSession = (): void => void useSession.setState({ token: null, member: null });
+
+/** Set from a 401 until the app has asked for sign-in, which at launch is a moment later. */
+export const useRefusal = create(() => ({ refused: false }));
+
+export function expireSession(): void {
+  if (useSession.getState().token) useRefusal.setState({ refused: true });
+  useSession.setState({ token: null });
+}
 
 /** Calls `listener` when a member signs out on purpose, or a different member signs in. */
 export function onMemberLeft(listener: (member: Member) => void): () => void {
