@@ -9,7 +9,7 @@ import { accessFaults, button, expect, signIn, test } from './support/test';
 
 const file = (name: string, buffer: Buffer) => ({ name, buffer, mimeType: 'application/octet-stream' });
 
-test('an uploaded EPUB can be borrowed in the app', async ({ page, region }) => {
+test('an uploaded EPUB reaches a member’s screen', async ({ page, region }) => {
   await signInToConsole(page, (await addStaff(region)).username, 'eresources');
   const picker = page.getByLabel('Upload an e-book or audiobook');
   await picker.setInputFiles(file('scan.pdf', Buffer.from('%PDF-1.7')));
@@ -34,7 +34,18 @@ test('an uploaded EPUB can be borrowed in the app', async ({ page, region }) => 
   await signIn(page, (await addMember(region)).memberNo);
   await page.goto(`/app/titles/${titleId}`);
   await button(page, 'Borrow').click();
-  await expect(button(page, 'Read')).toBeVisible();
+  await button(page, 'Read').click();
+  const textOfFrames = () =>
+    Promise.all(
+      page.frames().map((frame) =>
+        frame
+          .locator('body')
+          .innerText({ timeout: 1000 })
+          .catch(() => ''),
+      ),
+    );
+  await expect.poll(async () => (await textOfFrames()).join()).toContain('Chapter 1, paragraph 1, sentence 1 drifts');
+  await expect(button(page, 'Next page')).toBeAttached();
 });
 
 test('an audiobook is attached to a print title, and its file replaced', async ({ page, region }) => {
