@@ -73,7 +73,7 @@ export const titleDetailSchema = titleSchema.extend({
 });
 export type TitleDetail = z.infer<typeof titleDetailSchema>;
 
-/** What a loan or reservation shows of its title. */
+/** What a loan or reservation shows of its title. Here `title` includes the volume. */
 export const titleBriefSchema = titleSchema.pick({
   id: true,
   title: true,

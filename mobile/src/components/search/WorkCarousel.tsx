@@ -1,3 +1,4 @@
+import { fullTitle } from '@library/domain/fullTitle';
 import { formatName } from '@library/domain/formats';
 import type { SearchItem } from '@library/domain/schemas/search';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -5,7 +6,6 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useOpenWork } from '../../hooks/useOpenWork';
 import { space, useColors } from '../../theme';
-import { fullTitle } from '../../wording/titles';
 import { Button } from '../kit/Button';
 import { Cover } from '../kit/Cover';
 import { Icon } from '../kit/Icon';

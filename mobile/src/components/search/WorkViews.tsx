@@ -1,8 +1,8 @@
+import { fullTitle } from '@library/domain/fullTitle';
 import type { SearchItem } from '@library/domain/schemas/search';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../../theme';
-import { fullTitle } from '../../wording/titles';
 import { BookRow } from '../kit/BookRow';
 import { Cover } from '../kit/Cover';
 import { Tap } from '../kit/Tap';

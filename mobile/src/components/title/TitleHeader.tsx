@@ -1,9 +1,9 @@
+import { fullTitle } from '@library/domain/fullTitle';
 import type { TitleDetail } from '@library/domain/schemas/title';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { space } from '../../theme';
-import { fullTitle } from '../../wording/titles';
 import { Chip, ChipGroup } from '../kit/Chip';
 import { Cover } from '../kit/Cover';
 import { Tap } from '../kit/Tap';

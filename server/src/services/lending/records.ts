@@ -1,3 +1,4 @@
+import { fullTitle } from '@library/domain/fullTitle';
 import type { Loan } from '@library/domain/schemas/loan';
 import type { Reservation } from '@library/domain/schemas/reservation';
 import type { TitleBrief } from '@library/domain/schemas/title';
@@ -8,8 +9,8 @@ import type { BriefColumns } from '../../repositories/lending/titleBrief';
 import { imageUrl } from '../../system/mediaStore';
 import type { Region } from '../region';
 
-function toBrief({ titleId, title, author, format, medium, coverKey }: BriefColumns): TitleBrief {
-  return { id: titleId, title, author, format, medium, coverUrl: imageUrl(coverKey) };
+function toBrief({ titleId, title, volume, author, format, medium, coverKey }: BriefColumns): TitleBrief {
+  return { id: titleId, title: fullTitle({ title, volume }), author, format, medium, coverUrl: imageUrl(coverKey) };
 }
 
 function loanState({ kind, dueAt, returnedAt }: LoanDetails, now: Date): Loan['state'] {
