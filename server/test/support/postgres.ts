@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { execFile, execFileSync } from 'node:child_process';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -20,10 +21,10 @@ export function unprivileged(): { uid: number; gid: number } | undefined {
 }
 
 /** Starts an empty PostgreSQL server on loopback. `settings` are lines of `postgresql.conf`. */
-export async function startPostgres(settings: Record<string, string> = {}): Promise<Postgres> {
+export async function startPostgres(settings: Record<string, string> = {}, kept?: string): Promise<Postgres> {
   const programs = postgresFolder();
   if (!programs) throw new Error('PostgreSQL is not installed.');
-  const folder = await mkdtemp(join(tmpdir(), 'public-library-pg-'));
+  const folder = kept ?? (await mkdtemp(join(tmpdir(), 'public-library-pg-')));
   const user = unprivileged();
   if (user) await chown(folder, user.uid, user.gid);
   const run = (program: string, ...args: string[]): Promise<unknown> =>
@@ -41,11 +42,15 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
       'start',
     );
   const halt = (): Promise<unknown> => run('pg_ctl', '-m', 'immediate', 'stop');
-  await run('initdb', '-U', 'library', '-A', 'trust', '-E', 'UTF8', '--no-sync');
+  if (!existsSync(join(folder, 'data/PG_VERSION')))
+    await run('initdb', '-U', 'library', '-A', 'trust', '-E', 'UTF8', '--no-sync');
   await start();
   return {
     url: `postgres://library@127.0.0.1:${port}/postgres`,
     crashAndRestart: async () => void (await halt().then(start)),
-    stop: () => halt().then(() => rm(folder, { recursive: true, force: true })),
+    stop: () =>
+      kept
+        ? run('pg_ctl', '-m', 'fast', 'stop').then(() => {})
+        : halt().then(() => rm(folder, { recursive: true, force: true })),
   };
 }
