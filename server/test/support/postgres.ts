@@ -20,7 +20,7 @@ export function unprivileged(): { uid: number; gid: number } | undefined {
   return process.getuid?.() === 0 ? { uid: id('-u'), gid: id('-g') } : undefined;
 }
 
-/** Starts an empty PostgreSQL server on loopback. `settings` are lines of `postgresql.conf`. */
+/** Starts PostgreSQL on loopback, empty or on the data in a `kept` folder. `settings` are lines of `postgresql.conf`. */
 export async function startPostgres(settings: Record<string, string> = {}, kept?: string): Promise<Postgres> {
   const programs = postgresFolder();
   if (!programs) throw new Error('PostgreSQL is not installed.');
