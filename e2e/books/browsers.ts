@@ -11,18 +11,23 @@ export interface Tab {
   visit(url: string): Promise<unknown>;
   /** Runs a function body, which sees `input`, and awaits what it returns. */
   run<Result>(body: string, input?: unknown): Promise<Result>;
+  tap(x: number, y: number): Promise<unknown>;
   close(): Promise<unknown>;
 }
 
 /** Both drivers pass one string much faster than a large object. */
-const asFunction = (body: string) => `async (json) => { const input = JSON.parse(json); ${body} }`;
+const asFunction = (body: string) =>
+  `async (json) => JSON.stringify([await (async (input) => { ${body} })(JSON.parse(json))])`;
+const resultOf = (json: unknown) => JSON.parse(json as string)[0];
 
 export async function openChromium(): Promise<Tab> {
   const browser = await chromium.launch(CHROMIUM_OPTIONS);
   const page = await browser.newPage(PHONE);
   return {
     visit: (url) => page.goto(url),
-    run: (body, input = null) => page.evaluate(`(${asFunction(body)})(${JSON.stringify(JSON.stringify(input))})`),
+    run: (body, input = null) =>
+      page.evaluate(`(${asFunction(body)})(${JSON.stringify(JSON.stringify(input))})`).then(resultOf),
+    tap: (x, y) => page.touchscreen.tap(x, y),
     close: () => browser.close(),
   };
 }
@@ -59,7 +64,12 @@ export async function openWebKit(): Promise<Tab> {
         call(`${session}/execute/sync`, {
           script: `return (${asFunction(body)})(arguments[0])`,
           args: [JSON.stringify(input)],
-        }),
+        }).then(resultOf),
+      tap(x, y) {
+        const press = ['pointerDown', 'pointerUp'].map((type) => ({ type, button: 0 }));
+        const actions = [{ type: 'pointerMove', x, y }, ...press];
+        return call(`${session}/actions`, { actions: [{ type: 'pointer', id: 'mouse', actions }] });
+      },
       close: () => call(session, undefined, 'DELETE').finally(stop),
     };
   } catch (error) {

@@ -36,7 +36,8 @@ export class Checker {
   private constructor(
     readonly tab: Tab,
     private readonly scratch: string,
-    private readonly server: Awaited<ReturnType<typeof serveFolder>> | undefined,
+    readonly server: Awaited<ReturnType<typeof serveFolder>>,
+    private readonly overHttp: boolean,
     private readonly script: string,
   ) {}
 
@@ -44,7 +45,7 @@ export class Checker {
     const { open, overHttp } = HOSTS[name];
     const scratch = await mkdtemp(join(tmpdir(), 'books-'));
     const script = await bundleForPage(new URL('page/probe.ts', import.meta.url), 'probe');
-    return new Checker(await open(), scratch, overHttp ? await serveFolder(scratch) : undefined, script);
+    return new Checker(await open(), scratch, await serveFolder(scratch), overHttp, script);
   }
 
   async unpack(epub: string): Promise<UnpackedBook> {
@@ -52,9 +53,9 @@ export class Checker {
   }
 
   async open(book: UnpackedBook, options: Pick<probe.Opening, 'locator' | 'look'> = {}): Promise<void> {
-    const { server } = this;
-    const base = `${server ? `${server.url}/${basename(book.folder)}` : pathToFileURL(book.folder)}/`;
-    await this.tab.visit(server ? `${server.url}/blank` : `${base}viewer.html`);
+    const { server, overHttp } = this;
+    const base = `${overHttp ? `${server.url}/${basename(book.folder)}` : pathToFileURL(book.folder)}/`;
+    await this.tab.visit(overHttp ? `${server.url}/blank` : `${base}viewer.html`);
     await this.tab.run(`${this.script}\nawait probe.open(input);`, { book, base, ...options });
   }
 
@@ -87,7 +88,7 @@ export class Checker {
 
   async close(): Promise<void> {
     await this.tab.close();
-    await this.server?.close();
+    await this.server.close();
     await rm(this.scratch, { recursive: true, force: true });
   }
 

@@ -11,7 +11,7 @@ const TARGET = ['safari16', 'chrome105'];
 
 /** The Readium CSS settings that the engine uses. Rules for the others would only slow every style lookup. */
 const SETTINGS =
-  /__(fontSize|fontFamily|lineHeight|bodyHyphens|(background|text|link|selection\w+)Color)$|deprecatedFontSize/;
+  /__(fontSize|fontFamily|lineHeight|bodyHyphens|(background|text|selection\w+)Color)$|deprecatedFontSize/;
 
 const FACES = {
   serif: { name: 'literata', family: 'Literata', fallback: 'serif' },

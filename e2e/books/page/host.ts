@@ -28,6 +28,15 @@ export function overHttp(base: string): BookReader {
   };
 }
 
+function framedDocument(): Document {
+  const frame = document.createElement('iframe');
+  frame.style.cssText = 'position:fixed;inset:0;width:100%;height:100%;border:0';
+  const framed = document.body.appendChild(frame).contentDocument!;
+  framed.write('<!doctype html><body>');
+  framed.close();
+  return framed;
+}
+
 export class Host {
   /** The engine's own document. */
   readonly document: Document;
@@ -36,21 +45,18 @@ export class Host {
   readonly send: (command: Command) => void;
   private waiting?: { resolve(page: PageReport): void; reject(error: Error): void };
 
-  /** In the phones' page it talks over their bridge; anywhere else it makes a frame, as the web app does. */
+  /** In the phones' page it talks over their bridge; `inFrame` runs it in a frame, as the web app does. */
   constructor(
     readonly manifest: BookManifest,
     private readonly reader: BookReader,
+    inFrame: boolean,
   ) {
     if (location.protocol === 'file:') {
       Object.assign(window, { ReactNativeWebView: { postMessage: (json: string) => this.receive(JSON.parse(json)) } });
       this.document = document;
       this.send = (command) => window.receiveCommand(JSON.parse(JSON.stringify(command)));
     } else {
-      const frame = document.createElement('iframe');
-      frame.style.cssText = 'position:fixed;inset:0;width:100%;height:100%;border:0';
-      this.document = document.body.appendChild(frame).contentDocument!;
-      this.document.write('<!doctype html><body>');
-      this.document.close();
+      this.document = inFrame ? framedDocument() : document;
       this.send = startEngine(this.document, (event) => this.receive(event)).receive;
     }
   }

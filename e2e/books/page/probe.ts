@@ -23,7 +23,7 @@ export interface Opening {
 
 export async function open({ book: { manifest, texts }, base, locator, look }: Opening): Promise<void> {
   const onDisk = { text: async (file: string) => texts[file]!, url: (file: string) => base + file };
-  host = new Host(manifest, base.startsWith('file:') ? onDisk : overHttp(base));
+  host = new Host(manifest, base.startsWith('file:') ? onDisk : overHttp(base), true);
   map = new BookMap(manifest);
   host.resize(...UPRIGHT);
   await host.open(locator ? toSpot(manifest, map, locator) : { part: 0, offset: 0 }, look);
@@ -60,7 +60,9 @@ export async function pageThrough(parts: number[]) {
 
     const pagesOf = new Map(sight.pieces.map((piece) => [piece, [] as number[][]]));
     for (let page = 0, more = true; more; page++, totals.pages++) {
-      for (const { piece, within } of sight.look()) (pagesOf.get(piece)![within] ??= []).push(page);
+      const seen = sight.look();
+      if (page && !seen.length && !sight.drawings) faults.push(`${nameOf(part)}: page ${page + 1} is blank`);
+      for (const { piece, within } of seen) (pagesOf.get(piece)![within] ??= []).push(page);
       more = !host.page.atEnd && (await turn(1)).first.part === part;
     }
     if (!host.page.atEnd && host.page.first.part !== part + 1)
@@ -154,4 +156,23 @@ export async function disturb(fraction: number): Promise<{ faults: string[]; kep
     faults.push(...lostPlace(kept, name));
   }
   return { faults, kept };
+}
+
+export async function turnPages(count: number): Promise<void> {
+  for (let turned = 0; turned < count; turned++) await turn(1);
+}
+
+/** Turns to the end of the book, and counts the frames drawn meanwhile that had no text on screen. */
+export async function blankFramesToTheEnd(): Promise<number> {
+  const nextFrame = () => new Promise(requestAnimationFrame);
+  let blank = 0;
+  while (!host.page.atEnd) {
+    const before = host.page;
+    void turn(1);
+    do {
+      await nextFrame();
+      if (!shownFrames().some((frame) => sightOf(frame).look().length)) blank++;
+    } while (host.page === before);
+  }
+  return blank;
 }

@@ -46,6 +46,8 @@ export class Sight {
   /** Everything that the publisher meant to be seen. */
   readonly pieces: Piece[] = [];
   readonly chars: number;
+  /** Whether it has things to see that are not pieces. */
+  readonly drawings: boolean;
   private readonly range: Range;
   private readonly clippers = new Map<Element, Element[]>();
 
@@ -63,6 +65,7 @@ export class Sight {
       if (isText(node)) offset += node.length;
     }
     this.chars = offset;
+    this.drawings = Boolean(body.querySelector('svg, hr'));
   }
 
   /** The indexes of a piece's characters that have a shape. */
@@ -132,14 +135,10 @@ export class Sight {
     if (scrolls) return () => inside(scrolls.getClientRects()[0]!, window);
     const parent = node.parentElement!;
     if (!this.clippers.has(parent)) {
-      const clips = (element: Element) => element.localName !== 'body' && styleOf(element).overflow !== 'visible';
+      const clips = (element: Element) => styleOf(element).overflow !== 'visible';
       this.clippers.set(parent, ancestorsOf(node).filter(clips));
     }
     const clips = this.clippers.get(parent)!.map((element) => [...element.getClientRects()]);
-    const { body } = node.ownerDocument!;
-    if (styleOf(body).overflowX === 'clip') {
-      clips.push([...body.getClientRects()].map(({ left, right }) => new DOMRect(left, -1e6, right - left, 2e6)));
-    }
     return (box) => Boolean(box && inside(box, window) && clips.every((all) => all.some((clip) => inside(box, clip))));
   }
 }

@@ -1,6 +1,6 @@
 import { firstPassing } from '../book/map';
 import type { Spot } from '../protocol';
-import { SCROLLS } from './fit';
+import { isPlacedAside, SCROLLS } from './fit';
 import { isText, type Atom, type TextIndex } from './textIndex';
 
 /** The way that a part's pages follow one another inside its frame. */
@@ -13,6 +13,8 @@ export class Columns {
   readonly pages: number;
   private readonly root: HTMLElement;
   private readonly probe: Range;
+  /** How far the pages of running text reach. */
+  private readonly flowEnd: number;
   private readonly starts = new Map<number, Place>();
 
   /** The root must not be shifted yet. `pitch` is the distance from one page to the next. */
@@ -24,6 +26,8 @@ export class Columns {
   ) {
     this.root = document.documentElement;
     this.probe = document.createRange();
+    const body = document.body.getBoundingClientRect();
+    this.flowEnd = Math.ceil((flow === 'down' ? body.height : body.width) / pitch) * pitch;
     const extent = flow === 'down' ? this.root.scrollHeight : this.root.scrollWidth;
     const laidOut = Math.max(Math.ceil((extent - 1) / pitch), 1);
     // A margin or a forced break can spill into a last page with nothing on it.
@@ -112,7 +116,8 @@ export class Columns {
     const [x, y] = [box.left + box.width / 2, box.top + box.height / 2];
     if (this.flow === 'down' && (x < root.left || x > root.right)) return undefined;
     const distance = { right: x - root.left, left: root.right - x, down: y - root.top }[this.flow];
-    return distance < 0 ? undefined : Math.floor(distance / this.pitch);
+    const hidden = distance < 0 || (distance > this.flowEnd && isPlacedAside(node.parentElement!));
+    return hidden ? undefined : Math.floor(distance / this.pitch);
   }
 }
 

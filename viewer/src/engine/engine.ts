@@ -64,7 +64,7 @@ export function startEngine(document: Document, post: (event: EngineEvent) => vo
     const edge = edgeAt(x, stage.clientWidth);
     if (target) post(target);
     else if (edge) turn(edge * (pager?.rightward ?? 1));
-    else post(pictureAt(event) ?? { type: 'middleTap' });
+    else post((!pager?.showsFixedPage && pictureAt(event)) || { type: 'middleTap' });
   };
 
   const listen = gestures({

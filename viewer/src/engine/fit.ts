@@ -8,11 +8,21 @@ const FEW_COLUMNS = 3;
 const SLACK = 2;
 
 /**
- * Brings back whatever the publisher's layout leaves beyond the edge of a page. A part that fits, as most do, costs
- * two measurements.
+ * Brings back whatever the publisher's layout leaves beyond the edge of a page. A part that fits, as most do, is not
+ * laid out again.
  */
 export function fitToPage(document: Document, vertical: boolean): void {
   const { body, documentElement: root } = document;
+  const all = (selector: string): HTMLElement[] => [...body.querySelectorAll<HTMLElement>(selector)];
+  const pageDepth = vertical ? root.clientWidth : root.clientHeight;
+  // WebKit slices a box that may not break, through the middle of a line, and reports no overflow.
+  const sliced = all('div, section, aside, blockquote, figure, ul, ol').filter((box) => {
+    const { display, overflow } = getStyle(box);
+    const whole = display.startsWith('inline-') || overflow !== 'visible';
+    return whole && (vertical ? box.offsetWidth : box.offsetHeight) > pageDepth;
+  });
+  loosen(sliced);
+
   const [start, end] = vertical ? (['top', 'bottom'] as const) : (['left', 'right'] as const);
   const tooWide = (): boolean =>
     vertical ? body.scrollHeight > body.clientHeight + SLACK : body.scrollWidth > body.clientWidth + SLACK;
@@ -30,7 +40,6 @@ export function fitToPage(document: Document, vertical: boolean): void {
     const inner = vertical ? element.scrollHeight : element.scrollWidth;
     return from + Math.max(box[end] - box[start], inner) > lineLength + 2 * SLACK;
   };
-  const all = (selector: string): Element[] => [...body.querySelectorAll(selector)];
 
   for (const table of all('table').filter(sticksOut) as HTMLTableElement[]) {
     const few = [...table.rows].every((row) => row.cells.length <= FEW_COLUMNS);
@@ -49,7 +58,6 @@ export function fitToPage(document: Document, vertical: boolean): void {
   }
   if (!tooWide() && !tooTall()) return;
 
-  const pageDepth = vertical ? root.clientWidth : root.clientHeight;
   const unbroken = (element: Element): boolean =>
     [...element.getClientRects()].some((box) =>
       vertical ? box.right < 0 || box.left < -SLACK : box.bottom > pageDepth + SLACK,
@@ -57,6 +65,10 @@ export function fitToPage(document: Document, vertical: boolean): void {
   const misfits = all(`:not([${SCROLLS}], [${SCROLLS}] *, svg *, math *)`).filter(
     (element) => !isPlacedAside(element) && (sticksOut(element) || unbroken(element)),
   );
+  loosen(misfits);
+}
+
+function loosen(misfits: Element[]): void {
   const kinds = misfits.map((element) => (/^inline-|flex|grid/.test(getStyle(element).display) ? 'block' : ''));
   misfits.forEach((element, at) => element.setAttribute(LOOSENED, kinds[at]!));
 }
@@ -64,4 +76,5 @@ export function fitToPage(document: Document, vertical: boolean): void {
 export const getStyle = (element: Element): CSSStyleDeclaration =>
   element.ownerDocument.defaultView!.getComputedStyle(element);
 
-const isPlacedAside = (element: Element): boolean => getStyle(element).position === 'absolute';
+export const isPlacedAside = (element: Element | null): boolean =>
+  Boolean(element && (getStyle(element).position === 'absolute' || isPlacedAside(element.parentElement)));

@@ -26,6 +26,7 @@ export class Frame {
     // WebKit delivers no events to a frame without allow-scripts. The policy is what stops a book's scripts.
     this.element.setAttribute('sandbox', 'allow-same-origin allow-scripts');
     this.element.title = 'Book page';
+    this.element.style.cssText = 'position:absolute;border:0;transform-origin:0 0';
     this.park();
     stage.append(this.element);
     this.document = this.element.contentDocument!;
@@ -40,9 +41,9 @@ export class Frame {
     return this.document.documentElement;
   }
 
-  /** Moves the frame out of sight. */
+  /** Moves the frame out of sight. Emptying it can wait for the next part, and would slow the turn. */
   park(): void {
-    this.element.style.cssText = 'position:absolute;border:0;transform-origin:0 0;transform:translateY(200vh)';
+    this.element.style.transform = 'translateY(200vh)';
     this.expose(false);
   }
 
@@ -50,13 +51,6 @@ export class Frame {
   expose(exposed: boolean): void {
     this.element.tabIndex = exposed ? 0 : -1;
     this.element.setAttribute('aria-hidden', String(!exposed));
-  }
-
-  empty(): void {
-    this.paint([]);
-    this.document.body.replaceChildren();
-    this.index = new TextIndex(this.document.body);
-    this.park();
   }
 
   fill(number: number, part: BookPart, { html, sheets }: PartSource): void {
@@ -71,6 +65,7 @@ export class Frame {
     for (const attribute of parsed.documentElement.attributes)
       this.root.setAttributeNode(attribute.cloneNode() as Attr);
     this.document.body.replaceWith(parsed.body);
+    this.element.style.background = part.fixed ? '#fff' : '';
     this.part = number;
     this.index = new TextIndex(this.document.body);
   }

@@ -83,6 +83,10 @@ export function gestures(handlers: GestureHandlers): (document: Document, frame?
       tapSpoilt = true;
       handlers.pull(x - drag.from);
     });
+    // Chromium would start a fling of its own, unseen, and spend the next tap on stopping it.
+    document.addEventListener('touchmove', (event) => drag?.pulling && event.cancelable && event.preventDefault(), {
+      passive: false,
+    });
     document.addEventListener('pointerup', finish);
     document.addEventListener('pointercancel', finish);
 

@@ -1,8 +1,8 @@
 /* Comes after the publisher's styles and Readium's. `:not(#_)` lets a rule outrank theirs. */
 :root {
   touch-action: none;
-  will-change: transform;
   border: 0 !important;
+  overflow: hidden !important;
   writing-mode: var(--viewer-writing) !important;
   direction: var(--viewer-direction) !important;
   -webkit-text-size-adjust: none;
@@ -26,16 +26,12 @@
   padding-block: 0 !important;
   padding-inline: var(--RS__pageGutter) !important;
   columns: auto !important;
-  overflow: clip visible !important;
-  overflow-clip-margin: 0 !important;
+  /* Readium clips the body, which hides what is too wide and makes Chromium report later pages as out of view. */
+  overflow: visible !important;
   background: none !important;
   font-size: 1rem !important;
   writing-mode: inherit !important;
   direction: inherit !important;
-}
-
-:root[data-viewer-vertical]:not(#_) body {
-  overflow: visible clip !important;
 }
 
 :root:not(#_) :is(body, p, li, dd, div, blockquote) {
@@ -55,27 +51,12 @@
   hyphens: none;
 }
 
-:root:not(#_) a:not([href]) {
-  color: inherit !important;
-}
-
 :is(h1, h2, h3, h4, h5, h6) {
   hyphens: manual;
 }
 
 tr {
   break-inside: avoid;
-}
-
-/* Line art drawn for white paper must not vanish on a dark page. */
-:root[data-viewer-dark]:not(#_) :is(img, svg:not(svg *)) {
-  background-color: #fff !important;
-  color: #000 !important;
-  filter: brightness(0.82) !important;
-}
-
-:root:not([data-viewer-dark]):not(#_) img {
-  filter: none !important;
 }
 
 [data-viewer-squeezed] {
@@ -139,4 +120,32 @@ tr {
 
 [data-viewer-loosened='block']:not(#_) {
   display: block !important;
+}
+
+/* In a layer, an important rule outranks the publisher's important ones, however specific they are. */
+@layer viewer {
+  body,
+  body * {
+    color: inherit !important;
+    background-color: transparent !important;
+  }
+
+  a[href] {
+    color: var(--USER__linkColor) !important;
+  }
+
+  [data-readium*='--USER__fontFamily'] :is(body, p, span, div) {
+    font-family: inherit !important;
+  }
+
+  /* Line art drawn for white paper must not vanish on a dark page. */
+  [data-viewer-dark] :is(img, svg:not(svg *)) {
+    background-color: #fff !important;
+    color: #000 !important;
+    filter: brightness(0.82) !important;
+  }
+
+  :root:not([data-viewer-dark]) img {
+    filter: none !important;
+  }
 }

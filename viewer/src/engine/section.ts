@@ -73,7 +73,6 @@ export async function layOutFixed(frames: Frame[], book: PagedBook, stage: Size)
   const scales = fromLeft.map((frame, at) => {
     const size = sizes[at]!;
     position(frame, left, (stage.height - height) / 2, size);
-    frame.element.style.background = '#fff';
     left += (size.width * height) / size.height;
     return height / size.height;
   });
@@ -87,7 +86,10 @@ export async function layOutFixed(frames: Frame[], book: PagedBook, stage: Size)
     find: ({ part, offset }) => ({ page: 0, place: { part, offset } }),
     startOf: () => ({ part: frames[0]!.part, offset: 0 }),
     slide: (distance) =>
-      fromLeft.map(({ element }, at) => [element, { transform: `translateX(${distance}px) scale(${scales[at]})` }]),
+      fromLeft.map(({ element }, at) => [
+        element,
+        { transform: `translateX(${distance}px) scale(${scales[at]})`, opacity: '1' },
+      ]),
     leafTo: () => [],
   };
 }

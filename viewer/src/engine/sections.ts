@@ -114,7 +114,7 @@ export class Sections {
   }
 
   private release(frames: Frame[]): void {
-    for (const frame of frames) frame.empty();
+    for (const frame of frames) frame.park();
     this.idle.push(...frames);
   }
 

@@ -25,8 +25,9 @@ function placements({ section, page, width, rightward, beside }: Scene, step: St
   return [...section.slide(distance), ...neighbour.slide(distance + step * rightward * width)];
 }
 
-function place(all: Placement[]): void {
-  for (const [element, style] of all) Object.assign(element.style, style);
+/** Only what follows a finger gets a layer of its own, since a layer is painted far beyond the page in view. */
+function place(all: Placement[], willChange = 'auto'): void {
+  for (const [element, style] of all) Object.assign(element.style, style, { willChange });
 }
 
 /** Moves frames and pages. Only transforms change, so a turn needs no layout. */
@@ -53,7 +54,7 @@ export class Stage {
 
   pull(scene: Scene, distance: number): void {
     this.rest(scene);
-    place(placements(scene, uncoveredBy(scene, distance), distance));
+    place(placements(scene, uncoveredBy(scene, distance), distance), 'transform');
   }
 
   /** Comes to rest from `distance`. */

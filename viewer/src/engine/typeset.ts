@@ -31,6 +31,10 @@ export function applyLook(root: HTMLElement, part: BookPart, look: Look, columns
   const declarations = Object.entries(settings)
     .map(([name, value]) => `${name}:${value}`)
     .join(';');
+  for (const styled of root.querySelectorAll<HTMLElement>('body [style*="important"]')) {
+    // Nothing in a style sheet could outrank it.
+    styled.style.cssText = styled.style.cssText.replaceAll('!important', '');
+  }
   root.style.cssText = declarations;
   root.dataset.readium = declarations;
   root.toggleAttribute('data-viewer-vertical', vertical);

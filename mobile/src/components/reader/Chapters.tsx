@@ -15,13 +15,16 @@ const DEEPEST_INDENT = 5;
 /** The list opens with this many rows above the current chapter. */
 const ROWS_ABOVE = 4;
 
+/** Books label their pages "xii", "[12]" or "p. 12". */
+const bare = (label: string): string => label.toLowerCase().replace(/^\s*(page|pg|p)\b|[\s.[\]{}()]/g, '');
+
 function PrintPageField({ pages, onJump }: { pages: PrintPage[]; onJump: (to: Spot) => void }): ReactElement {
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const [missing, setMissing] = useState(false);
   const range = `${pages[0]!.label} to ${pages.at(-1)!.label}`;
   const go = (): void => {
-    const page = pages.find(({ label }) => label.toLowerCase() === typed.trim().toLowerCase());
+    const page = pages.find(({ label }) => bare(label) === bare(typed));
     if (page) onJump(page);
     else setMissing(true);
   };
