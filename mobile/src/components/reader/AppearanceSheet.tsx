@@ -12,6 +12,7 @@ import { Text } from '../kit/Text';
 import { Segments } from './Segments';
 
 const THEME_NAMES: Record<ReadingTheme, string> = { light: 'Light', sepia: 'Sepia', dark: 'Dark', black: 'Black' };
+const MINIATURE_LINES = ['100%', '100%', '60%'] as const;
 const change = useReaderSettings.setState;
 
 function ThemeTiles(): ReactElement {
@@ -24,14 +25,15 @@ function ThemeTiles(): ReactElement {
         return (
           <Tap
             key={theme}
-            aria-label={THEME_NAMES[theme]}
             {...chosenState(theme === chosen)}
             onPress={() => change({ theme })}
             style={[styles.tile, theme === chosen && styles.chosenTile, { backgroundColor: page }]}
           >
-            <Text kind="title" style={{ color: ink }}>
-              Aa
-            </Text>
+            <View style={styles.miniature}>
+              {MINIATURE_LINES.map((width, line) => (
+                <View key={line} style={[styles.line, { width, backgroundColor: ink }]} />
+              ))}
+            </View>
             <Text kind="meta" style={{ color: inkSoft }}>
               {THEME_NAMES[theme]}
             </Text>
@@ -139,6 +141,8 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.lineStrong,
   },
+  miniature: { width: '52%', gap: space.xs, marginTop: space.xs, marginBottom: space.sm },
+  line: { height: 2, borderRadius: radius.pill },
   chosenTile: { borderColor: colors.accent, boxShadow: `0 0 0 2px ${colors.accent}` },
   setting: {
     flexDirection: 'row',

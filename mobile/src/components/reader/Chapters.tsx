@@ -3,6 +3,7 @@ import { lastReached } from '@library/viewer/book/map';
 import type { Spot } from '@library/viewer/protocol';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { OpenBook } from '../../hooks/reader/useOpenBook';
 import { radius, space, themedStyles } from '../../theme';
 import { percentOf } from '../../wording/reading';
@@ -70,28 +71,24 @@ export function Chapters({ book: { manifest, map }, at, onJump }: Props): ReactE
         initialScrollIndex={current > 2 * ROWS_ABOVE ? current - ROWS_ABOVE : undefined}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item, item: { label, depth }, index }) => (
-          <Tap
-            aria-label={label}
-            aria-current={index === current}
-            accessibilityState={{ selected: index === current }}
-            onPress={() => onJump(item)}
-            style={[
-              styles.row,
-              index === current && styles.current,
-              { paddingLeft: space.sm + Math.min(depth, DEEPEST_INDENT) * space.lg },
-            ]}
-          >
-            <Text
-              kind={index === current || (chapters[index + 1]?.depth ?? 0) > depth ? 'label' : 'lead'}
-              ink={index === current ? 'accent' : 'ink'}
-              style={styles.label}
+          <View style={[styles.row, index === current && styles.current]}>
+            <Tap
+              aria-current={index === current}
+              accessibilityState={{ selected: index === current }}
+              onPress={() => onJump(item)}
+              style={[styles.entry, { paddingLeft: space.sm + Math.min(depth, DEEPEST_INDENT) * space.lg }]}
             >
-              {label}
-            </Text>
+              <Text
+                kind={index === current || (chapters[index + 1]?.depth ?? 0) > depth ? 'label' : 'lead'}
+                ink={index === current ? 'accent' : 'ink'}
+              >
+                {label}
+              </Text>
+            </Tap>
             <Text kind="meta" ink={index === current ? 'accent' : 'inkFaint'}>
               {startOf(item)}
             </Text>
-          </Tap>
+          </View>
         )}
       />
     </>
@@ -103,11 +100,10 @@ const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
     marginHorizontal: space.sm,
-    padding: space.sm,
+    paddingRight: space.sm,
     borderRadius: radius.button,
   },
   current: { backgroundColor: colors.tint },
-  label: { flex: 1 },
+  entry: { flex: 1, padding: space.sm },
 }));
