@@ -1,0 +1,5 @@
+import { StreetMap } from '../../../device/StreetMap';
+import { DrawnMap } from './DrawnMap';
+
+/** The phone's own map where there is one. */
+export const LibraryMap = StreetMap ?? DrawnMap;
