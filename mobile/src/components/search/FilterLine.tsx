@@ -5,6 +5,7 @@ import { countFilters, NO_FILTERS, toggled } from '../../hooks/searchLink';
 import { useLibraryPlaces } from '../../hooks/useLibraryPlaces';
 import { Button } from '../kit/Button';
 import { Chip, ChipGroup } from '../kit/Chip';
+import { NearbyOpenChip } from '../library/NearbyOpenChip';
 import { valueName } from './filterNames';
 
 interface Props {
@@ -49,6 +50,7 @@ export function FilterLine({ filters, onChange }: Props): ReactElement {
           onPress={() => onChange(toggled(filters, 'format', format))}
         />
       ))}
+      <NearbyOpenChip chosen={nearbyChosen} onChange={chooseNearby} />
       {countFilters(filters) > 0 && <Button look="quiet" label="Clear all" onPress={() => onChange(NO_FILTERS)} />}
     </ChipGroup>
   );
