@@ -3,10 +3,11 @@ import { compareKeys, FIXED_ORDERS, SORT_KEYS, type FixedOrder, type SortKey } f
 import { pack } from './store/bitmaps';
 import { floats, invert, listAt, ListWriter, type Lists, type Postings } from './store/column';
 import { KeyTable, type KeyTableData } from './store/keyTable';
+import { packTallies, type TallyData } from './store/tallies';
 import { rangeKey } from './store/terms';
 import { Vocabulary } from './store/vocabulary';
 import { textOf } from './text/fields';
-import { FACETS, worksOf, type Facet, type Work } from './work';
+import { COUNTED_FACETS, FACETS, worksOf, type Facet, type Work } from './work';
 
 export const NUMBERS = ['id', 'weight', 'fingerprint', 'until'] as const;
 export type WorkNumber = (typeof NUMBERS)[number];
@@ -21,6 +22,8 @@ export interface IndexData {
   postings: Postings;
   termBitmaps: { keys: Float64Array; packed: Lists<Uint8Array> };
   facets: [Facet, string, Uint8Array][];
+  /** Its values are places in `facets`. */
+  tallies: TallyData;
   keys: KeyTableData;
   workIds: KeyTableData;
   /** `docs` lists the works in the order, and `places` gives each work's place in it. */
@@ -96,8 +99,7 @@ export class IndexBuilder {
     for (const key of text.keys) keys.push(key);
     for (const [facet, value] of work.facets) {
       const ids = this.facetIds[facet];
-      if (!ids.has(value)) ids.set(value, this.facetValues.push([facet, value]) - 1);
-      facets.push(ids.get(value)!);
+      facets.push(ids.get(value) ?? ids.set(value, this.facetValues.push([facet, value]) - 1).get(value)!);
     }
     for (const lists of [cards, texts, keys, facets]) lists.endList();
   }
@@ -125,7 +127,7 @@ export class IndexBuilder {
       workIds: workIds.data(),
       cards: this.cards.arrange(arrivals),
       keys: this.finishKeys(arrivals),
-      facets: this.finishFacets(arrivals),
+      ...this.finishFacets(arrivals),
       ...this.finishText(arrivals),
     };
   }
@@ -137,13 +139,20 @@ export class IndexBuilder {
     return table.data();
   }
 
-  private finishFacets(arrivals: Uint32Array): IndexData['facets'] {
-    const { docs, starts } = invert(this.facets.arrange(arrivals), this.facetValues.length);
-    return this.facetValues.map(([facet, value], id) => [
-      facet,
-      value,
-      pack(docs.subarray(starts[id], starts[id + 1])),
-    ]);
+  private finishFacets(arrivals: Uint32Array): Pick<IndexData, 'facets' | 'tallies'> {
+    const lists = this.facets.arrange(arrivals);
+    const { docs, starts } = invert(lists, this.facetValues.length);
+    return {
+      facets: this.facetValues.map(([facet, value], id) => [
+        facet,
+        value,
+        pack(docs.subarray(starts[id], starts[id + 1])),
+      ]),
+      tallies: packTallies(
+        lists,
+        this.facetValues.map(([facet]) => COUNTED_FACETS.has(facet)),
+      ),
+    };
   }
 
   private finishText(arrivals: Uint32Array): Pick<IndexData, 'vocabulary' | 'texts' | 'postings' | 'termBitmaps'> {

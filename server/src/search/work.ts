@@ -7,6 +7,17 @@ import { hashText } from './text/keys';
 export const STOCK_FACETS = ['held', 'free', 'heldAt', 'freeAt'] as const;
 export const FACETS = ['format', 'category', 'language', 'year', 'decade', ...STOCK_FACETS] as const;
 export type Facet = (typeof FACETS)[number];
+/** The facets that nearly every search counts. */
+export const COUNTED_FACETS: ReadonlySet<Facet> = new Set([
+  'format',
+  'category',
+  'language',
+  'decade',
+  'free',
+  'heldAt',
+]);
+/** The value of `free` for a work that is available in some format. */
+export const ANY_FORMAT = '*';
 
 /** The titles of one work, summed up for the index. */
 export interface Work {
@@ -58,7 +69,7 @@ function facetsOf(titles: TitleRow[], badges: Badge[]): Work['facets'] {
   }
   for (const [format, , , held, free, shelved] of badges) {
     if (held) facets.push(['held', FORMATS[format]!]);
-    if (free) facets.push(['free', FORMATS[format]!]);
+    if (free) facets.push(['free', FORMATS[format]!], ['free', ANY_FORMAT]);
     for (const [libraryId, available] of shelved) {
       facets.push(['heldAt', String(libraryId)]);
       if (available) facets.push(['freeAt', String(libraryId)]);

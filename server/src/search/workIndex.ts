@@ -5,10 +5,11 @@ import { SORT_KEYS, FIXED_ORDERS, type FixedOrder, type SortKey } from './sortKe
 import { Bitmap, NONE, unpack } from './store/bitmaps';
 import { floats, listAt, type Column } from './store/column';
 import { KeyTable } from './store/keyTable';
+import { Tallies } from './store/tallies';
 import { TermIndex } from './store/terms';
 import { Vocabulary } from './store/vocabulary';
 import { textOf } from './text/fields';
-import { FACETS, STOCK_FACETS, type Facet, type Work } from './work';
+import { COUNTED_FACETS, FACETS, STOCK_FACETS, type Facet, type Work } from './work';
 
 const BITMAPS_PER_SLICE = 200;
 
@@ -28,6 +29,7 @@ export class WorkIndex {
   readonly moved = new Bitmap();
   readonly facets = recordOf(FACETS, () => new Map<string, Bitmap>());
   readonly numbers: Record<WorkNumber, Column<Float64Array>>;
+  readonly tallies: Tallies;
   readonly keys: KeyTable;
   readonly orders: IndexData['orders'];
   private readonly workIds: KeyTable;
@@ -49,7 +51,13 @@ export class WorkIndex {
     this.orders = data.orders;
     this.cardBytes = Buffer.from(data.cards.values.buffer);
     this.cardBounds = data.cards.bounds;
-    for (const [facet, value, bytes] of data.facets) this.facets[facet].set(value, unpack(bytes));
+    const counted = new Map<Bitmap, number>();
+    data.facets.forEach(([facet, value, bytes], number) => {
+      const docs = unpack(bytes);
+      this.facets[facet].set(value, docs);
+      if (COUNTED_FACETS.has(facet)) counted.set(docs, number);
+    });
+    this.tallies = new Tallies(data.tallies, counted, data.facets.length);
   }
 
   /** Unpacks in slices, so that requests are served in between. */
@@ -140,5 +148,10 @@ export class WorkIndex {
       if (!values.has(value)) values.set(value, new Bitmap());
       values.get(value)!.add(doc);
     }
+    const counted = work.facets.filter(([facet]) => COUNTED_FACETS.has(facet));
+    this.tallies.place(
+      doc,
+      counted.map(([facet, value]) => this.facet(facet, value)),
+    );
   }
 }

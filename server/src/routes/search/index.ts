@@ -36,10 +36,13 @@ export const searchRoutes: Routes = async (app, { region }) => {
         querystring: searchQuerySchema,
         response: { 200: searchResultSchema },
       },
-      // Checking the answer against its schema would take longer than finding it.
-      serializerCompiler: () => JSON.stringify,
     },
-    ({ query }) => live.read((index) => search(index, query)),
+    // Sent as text, written while the database is being asked for changes. Checking the answer against its schema
+    // would take longer than finding it.
+    async ({ query }, reply) => {
+      const json = await live.read((index) => JSON.stringify(search(index, query)));
+      return reply.type('application/json; charset=utf-8').send(json as never);
+    },
   );
 
   app.get(

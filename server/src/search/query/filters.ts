@@ -1,7 +1,7 @@
-import { FORMATS, type Format } from '@library/domain/formats';
+import type { Format } from '@library/domain/formats';
 import type { SearchFilters, SearchResult } from '@library/domain/schemas/search';
 import { intersection, union, type Bitmap } from '../store/bitmaps';
-import type { Facet } from '../work';
+import { ANY_FORMAT, type Facet } from '../work';
 import type { WorkIndex } from '../workIndex';
 
 type Stock = Pick<SearchFilters, 'library' | 'format' | 'available'>;
@@ -14,15 +14,13 @@ const MAX_FACET_VALUES = 200;
  * held there, and leaves out e-resources unless their format is named.
  */
 function inStock(index: WorkIndex, { library, format, available }: Stock): Bitmap | undefined {
-  if (!library.length && !format.length && !available) return undefined;
-  const formats: readonly Format[] = format.length ? format : library.length ? ['print'] : FORMATS;
-  return union(
-    formats.flatMap((format) =>
-      format === 'print' && library.length
-        ? library.map((id) => index.facet(available ? 'freeAt' : 'heldAt', id))
-        : index.facet(available ? 'free' : 'format', format),
-    ),
-  );
+  if (!library.length && !format.length) return available ? index.facet('free', ANY_FORMAT) : undefined;
+  const bitmaps: Bitmap[] = [];
+  for (const wanted of format.length ? format : ['print']) {
+    if (wanted !== 'print' || !library.length) bitmaps.push(index.facet(available ? 'free' : 'format', wanted));
+    else for (const id of library) bitmaps.push(index.facet(available ? 'freeAt' : 'heldAt', id));
+  }
+  return union(bitmaps);
 }
 
 function valued(index: WorkIndex, facet: Facet, wanted: (value: string) => boolean): Bitmap[] {
@@ -81,11 +79,15 @@ export class Filtered {
   facets(): SearchResult['facets'] {
     const { index } = this;
     const { library, format, available } = this.filters;
+    const counters = new Map<Bitmap, (docs: Bitmap) => number>();
+    const counterFor = (among: Bitmap): ((docs: Bitmap) => number) =>
+      counters.get(among) ?? counters.set(among, index.tallies.within(among)).get(among)!;
     const count = (among: Bitmap, facet: Facet, docsOf?: (value: string) => Bitmap): Counts => {
       const counts: Counts = [];
       if (among.isEmpty) return counts;
+      const countOf = counterFor(among);
       for (const [value, docs] of index.facets[facet]) {
-        const count = among.andCardinality(docsOf?.(value) ?? docs);
+        const count = countOf(docsOf?.(value) ?? docs);
         if (count) counts.push({ value, count });
       }
       return counts;
@@ -100,7 +102,7 @@ export class Filtered {
       year: count(this.without('decade'), 'decade')
         .sort((one, other) => +other.value - +one.value)
         .map(({ value, count }) => ({ value: `${value}-${+value + 9}`, count })),
-      available: available ? this.docs.size : anyStock.andCardinality(stocked({ available: true })),
+      available: available ? this.docs.size : counterFor(anyStock)(stocked({ available: true })),
     };
   }
 }
