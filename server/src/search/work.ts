@@ -99,7 +99,9 @@ function workOf(titles: TitleRow[]): Work {
     null as number | null,
   );
   const loans = titles.reduce((sum, row) => sum + row.loans, 0);
-  const [subtitle = '', category = '', cover = null] = [first('subtitle'), first('category'), first('cover')];
+  const [category = '', cover = null] = [first('category'), first('cover')];
+  // The subtitle of a few editions among many, such as "with notes", is not the work's.
+  const subtitle = titles.filter((row) => row.subtitle).length * 2 >= titles.length ? first('subtitle')! : '';
   const leadingBadge = kinds.indexOf(kindOf(leading));
   return {
     id,

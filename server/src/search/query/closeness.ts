@@ -1,5 +1,5 @@
 import type { TermIndex } from '../store/terms';
-import { AUTHOR, CONTRIBUTOR, SUBTITLE, TITLE } from '../text/fields';
+import { AUTHOR, CONTRIBUTOR, SERIES, SUBTITLE, TITLE } from '../text/fields';
 import { ARTICLES } from '../text/words';
 
 /** No popularity lifts a work from one tier into the next. */
@@ -13,7 +13,7 @@ const WHOLE_WORD = 4 * TIER;
 const TOGETHER = 3 * TIER;
 const SCATTERED = 2 * TIER;
 /** Within a tier, each point is worth a doubling of loans. */
-const POINTS = { sameArticle: 4, titleStart: 2, wholeLastWord: 2, mainTitle: 1, firstAuthor: 2 };
+const POINTS = { sameArticle: 4, ownTitle: 5, titleStart: 2, wholeLastWord: 2, mainTitle: 1, firstAuthor: 2 };
 
 /** Each query unit has a bit in a mask, so later units go unscored. */
 const MAX_UNITS = 24;
@@ -68,6 +68,15 @@ export class Closeness {
       if (inTitles)
         best = Math.max(best, this.ofTitle(mainLength < 0 ? length : mainLength, length, hasArticle, inNames));
     }
+    let isSeries = false;
+    while (text[at] === SERIES) {
+      let length = 0;
+      for (at++; text[at]! >= 0; at++) this.masks[length++] = this.maskOf(text[at]!);
+      isSeries ||= length === this.count && this.runs(0, 0, length) && Boolean(this.masks[length - 1]! & this.whole);
+    }
+    // A series' books stand level with a companion called "Series: Something", and behind the one that it is named after.
+    if (isSeries && best >= EXACT_TITLE) return Math.max(best, EXACT_TITLE + POINTS.sameArticle + POINTS.ownTitle);
+    if (isSeries) return EXACT_TITLE + POINTS.sameArticle;
     return best || (((inNames | inTitles) & this.all) === this.all ? SCATTERED : 0);
   }
 
@@ -101,7 +110,8 @@ export class Closeness {
       const words = mainLength - start;
       if (words === count || length - start === count) {
         const isExact = this.runs(start, 0, count) && masks[start + count - 1]! & this.whole;
-        if (isExact) return EXACT_TITLE + (start ? 0 : POINTS.sameArticle);
+        if (isExact)
+          return EXACT_TITLE + (start ? 0 : POINTS.sameArticle) + (length - start === count ? POINTS.ownTitle : 0);
       }
       if (words < count && words > 0) {
         const [after, before] = [all ^ ((1 << words) - 1), all >> words];

@@ -14,6 +14,9 @@ const ENDS_IN_QUOTE = /["“”«»]\s*$/;
 /** The last letter of a Hangul syllable, where the next key may yet change it: a final consonant, or ㅗ, ㅜ or ㅡ. */
 const UNSETTLED_JAMO = /[\u11a8-\u11c2\u1169\u116e\u1173]$/;
 
+/** Words that people type beside a title without their being part of it. */
+const ASIDES = new Set(['by', 'book', 'ebook', 'audiobook', 'audio', 'novel', 'paperback', 'hardback', 'hardcover']);
+
 /** The ways to read what was typed, the most literal first. A later one is tried only when the earlier find nothing. */
 export function readingsOf(typed: string): TextQuery[] {
   const plain = plainWords(typed);
@@ -27,7 +30,8 @@ export function readingsOf(typed: string): TextQuery[] {
   if (open && UNSETTLED_JAMO.test(spelt)) {
     readings.push({ words: words.with(-1, spelt.slice(0, -1).normalize('NFC')), phrases, open });
   }
-  const by = words.lastIndexOf('by');
-  if (by > 0) readings.push({ words: words.toSpliced(by, 1), phrases, open: open && by < words.length - 1 });
+  const named = words.filter((word, at) => !at || !ASIDES.has(word));
+  if (named.length < words.length)
+    readings.push({ words: named, phrases, open: open && named.at(-1) === words.at(-1) });
   return readings;
 }

@@ -10,8 +10,9 @@ export const AUTHOR = -1;
 export const CONTRIBUTOR = -2;
 export const TITLE = -3;
 export const SUBTITLE = -4;
-export const OTHER = -5;
-export const ALIASES = -6;
+export const SERIES = -5;
+export const OTHER = -6;
+export const ALIASES = -7;
 
 export interface WorkText {
   terms: (string | number)[];
@@ -53,8 +54,9 @@ export function textOf(titles: TitleRow[]): WorkText {
     addTitle(row.title, `${row.subtitle} ${row.volume}`);
     addTitle(row.originalTitle, row.volume);
   }
+  for (const row of titles) if (isNew(row.series)) add(SERIES, row.series);
   for (const row of titles) {
-    for (const text of [row.series, row.publisher, ...row.subjects]) if (isNew(text)) add(OTHER, text);
+    for (const text of [row.publisher, ...row.subjects]) if (isNew(text)) add(OTHER, text);
     for (const isbn of row.isbns) if (isbn) keys.add(isbnKey(isbn));
   }
   terms.push(ALIASES);
