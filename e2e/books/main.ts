@@ -40,7 +40,7 @@ for (const host of hosts) {
     fail('Not checked: install webkit2gtk-driver and xvfb, or pass --host chromium.');
     continue;
   }
-  const checker = await Checker.start(host);
+  let checker = await Checker.start(host);
   for (const name of books) {
     try {
       const book = await checker.unpack(join(folder!, name));
@@ -51,6 +51,9 @@ for (const host of hosts) {
     } catch (error) {
       console.log(`  FAIL ${name}`);
       fail(String(error));
+      // The browser may have gone down with the book.
+      await checker.close().catch(() => {});
+      checker = await Checker.start(host);
     }
   }
   await checker.close();

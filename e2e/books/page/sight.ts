@@ -20,6 +20,8 @@ export interface Sighting {
   within: number;
 }
 
+const STRETCH = 400;
+
 const styleOf = (element: Element) => element.ownerDocument.defaultView!.getComputedStyle(element);
 const isText = (node: Node): node is Text => node.nodeType === Node.TEXT_NODE;
 const drawn = (boxes: DOMRectList) => [...boxes].filter(({ width, height }) => width && height);
@@ -83,8 +85,16 @@ export class Sight {
       if (!scrolls && !boxes.some((box) => overlaps(box, window))) return [];
       const sees = this.judge(piece.node, window, scrolls);
       const whole = boxes.every(sees);
+      // One paragraph can run for fifty pages, so stretches of it that are wholly elsewhere are passed over.
+      const stretches: boolean[] = [];
+      const near = (within: number) => {
+        const stretch = Math.floor(within / STRETCH);
+        return (stretches[stretch] ??= this.boxesOf(piece.node, stretch * STRETCH, STRETCH + 1).some((box) =>
+          overlaps(box, window),
+        ));
+      };
       return this.characters(piece)
-        .filter((within) => whole || sees(this.boxNear(piece.node, within)))
+        .filter((within) => whole || ((scrolls || near(within)) && sees(this.boxNear(piece.node, within))))
         .map((within) => ({ piece, within }));
     });
   }
@@ -108,12 +118,15 @@ export class Sight {
     return box ?? (/\S/.test(node.textContent![within - 1] ?? '') ? this.boxNear(node, within - 1) : undefined);
   }
 
-  private boxesOf(node: Piece['node'], within?: number): DOMRect[] {
+  private boxesOf(node: Piece['node'], within?: number, length?: number): DOMRect[] {
     if (!isText(node)) return drawn(node.getClientRects());
     this.range.selectNodeContents(node);
     if (within !== undefined) {
       this.range.setStart(node, within);
-      this.range.setEnd(node, within + String.fromCodePoint(node.data.codePointAt(within)!).length);
+      this.range.setEnd(
+        node,
+        Math.min(within + (length ?? String.fromCodePoint(node.data.codePointAt(within)!).length), node.length),
+      );
     }
     return drawn(this.range.getClientRects());
   }

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenAwake } from '../../device/keepAwake';
-import { useReadingTheme } from '../../hooks/reader/useLook';
+import { useFace, useReadingTheme } from '../../hooks/reader/useLook';
 import { useOpenBook } from '../../hooks/reader/useOpenBook';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { ReadyShelfItem } from '../../stores/shelfRules';
@@ -19,6 +19,8 @@ function Attempt({ item, onRetry }: { item: ReadyShelfItem; onRetry: () => void 
   const [failed, setFailed] = useState(false);
   const goBack = useGoBack();
   useScreenAwake();
+  // The face loads while the book is being opened.
+  useFace();
   if (book !== 'failed' && !failed) return book && <ReadingDesk book={book} onFail={() => setFailed(true)} />;
   return (
     <Empty

@@ -1,4 +1,4 @@
-import { FACES, fontListOf, type FaceName } from '@library/viewer/faces';
+import { FACES, fontListOf } from '@library/viewer/faces';
 import type { Face, Look } from '@library/viewer/protocol';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
@@ -39,7 +39,8 @@ export function useTextView(): boolean {
 }
 
 /** The last face to have arrived: undefined before the first, and null for the publisher's or one that cannot be had. */
-function useFace(name: FaceName | 'publisher'): Face | null | undefined {
+export function useFace(): Face | null | undefined {
+  const name = useReaderSettings((settings) => settings.face);
   const [face, setFace] = useState<Face | null>();
   useEffect(() => {
     let wanted = true;
@@ -52,8 +53,8 @@ function useFace(name: FaceName | 'publisher'): Face | null | undefined {
 
 /** The reader's settings as the page engine takes them. */
 export function useLook(): { look: Look; face: Face | null } | undefined {
-  const { face: faceName, fontSize, spacing, margins, justify } = useReaderSettings();
-  const face = useFace(faceName);
+  const { fontSize, spacing, margins, justify } = useReaderSettings();
+  const face = useFace();
   const palette = useColors();
   const animate = !useSystemSetting('reduceMotionChanged');
   return useMemo(() => {
