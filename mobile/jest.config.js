@@ -6,7 +6,11 @@ const project = (platform) => ({
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
-      { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        configFile: `${__dirname}/babel.config.js`,
+        plugins: ['dynamic-import-node'],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
     ],
   },
   transformIgnorePatterns: [
