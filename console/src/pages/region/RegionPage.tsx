@@ -6,6 +6,7 @@ import { Form } from '../../components/kit/Form';
 import { Page, Panel } from '../../components/kit/Page';
 import { Answered } from '../../components/kit/States';
 import { useAnswer } from '../../hooks/useAnswer';
+import { HolidaysPanel } from '../libraries/HolidaysPanel';
 import { NoticePanel } from './NoticePanel';
 
 /** The browser's list can lack the zone in use, such as UTC or a newer spelling. */
@@ -44,6 +45,7 @@ export default function RegionPage(): ReactElement {
           )}
         </Answered>
       </Panel>
+      <HolidaysPanel />
       <NoticePanel />
     </Page>
   );
