@@ -23,7 +23,7 @@ const EMPTY_SUBTITLE =
   /^((an?|un|una|ein) )?(novel|novella|memoir|thriller|mystery|romance|story|roman|novela|romanzo|роман)$|^(\S+ )?(장편 ?)?소설$/;
 /** Subtitles that name a part or an adaptation, and so conflict even with a blank one. */
 const SEPARATING_SUBTITLE =
-  /\b(graphic novel|the play|screenplay|guide|companion|(part|vol|volume|book|level) (\d+|[ivx]+|one|two|three|four|five))\b|^[\d ]+$/;
+  /\b(graphic novel|the play|screenplay|guide|companion|(part|vol|volume|book|level) (\d+|[ivx]+|one|two|three|four|five)|(first|second|third) (part|volume))\b|^[\d ]+$/;
 
 /** `Vol. 03` gives `3`. Anything but a plain number stays as it is. */
 export function plainVolume(volume: string): string {
@@ -39,9 +39,12 @@ function comparedParts(facts: WorkFacts): { main: string; subtitle: string; volu
   const ending = facts.volume ? null : VOLUME_ENDING.exec(head);
   const subtitles = [...rest, ...facts.subtitle.split(SUBTITLE_MARK)].map((part) => foldText(part).replace(/^or /, ''));
   const subtitle = subtitles.filter((part) => part && !EMPTY_SUBTITLE.test(part)).join(' ');
-  const part = SEPARATING_SUBTITLE.exec(subtitle)?.[0] ?? '';
+  const separating = SEPARATING_SUBTITLE.exec(subtitle);
+  const part = separating?.[0] ?? '';
+  // `Tides: No Regrets, Volume 1` numbers a series of its own, and is not the first volume of `Tides`.
+  const subseries = plainVolume(part) === part ? '' : subtitle.slice(0, separating!.index);
   return {
-    main: squeezed(head.slice(0, ending?.index).replace(/, the$/i, '')),
+    main: squeezed(head.slice(0, ending?.index).replace(/, the$/i, '')) + squeezed(subseries),
     subtitle: squeezed(subtitle),
     volume: squeezed(plainVolume(ending?.[1] ?? (facts.volume || part))),
   };

@@ -49,6 +49,28 @@ test('a later file changes neither password nor consent, and its empty cells cha
   expect((await members())[1]).toMatchObject({ consentGiven: false, status: 'suspended' });
 });
 
+test.each([
+  ['first name and surname apart', 'cardnumber,surname,firstname,password\n7,Whitlock,Ada,0042'],
+  ['a surname beside the whole name', 'member no,name,last name,password\n7,Ada Whitlock,WHITLOCK,0042'],
+  ['a space after each comma', 'member no, name, password, status\n7, Ada Whitlock, 0042, active'],
+  ['a PIN kept as text', 'member no,name,pin\n7,Ada Whitlock,="0042"'],
+  ['a separator at the end of each row', 'member no,name,pin\n7,Ada Whitlock,0042,'],
+])('a file with %s gives the name and password meant', async (_, file) => {
+  await load(file);
+  expect(await members()).toMatchObject([{ name: 'Ada Whitlock' }]);
+  expect((await signIn('7', '0042')).body.code).toBe('consent_required');
+});
+
+test('a short row does not make the trailing separators of the others a fault', async () => {
+  const report = await load('member no,name,pin\n7,Ada,0042,\n8,Ben,0043,\n9,Cy,0044', { dryRun: true });
+  expect(report).toMatchObject({ created: 3, rejected: [] });
+});
+
+test('a password that a spreadsheet has rounded is refused', async () => {
+  const { rejected } = await load('member no,name,password\n7,Ada,1.23457E+11');
+  expect(rejected).toEqual([{ at: 2, reason: expect.stringContaining('rounded the password') }]);
+});
+
 test('bad rows are reported by line and cause, never with a password', async () => {
   const report = await load(`member no,name,password,home library,consent,status
 a1,Good Row,hunter-one,NOWHERE,,

@@ -150,6 +150,12 @@ describe.each([
     ['volumes', ['Tides|Jo Roe||14', 'Tides|Jo Roe||15', 'Tides, Vol. 14|Jo Roe', 'Tides|Jo Roe'], [0, 1, 0, 3]],
     ['subtitles, and a blank that fits both', ['Sea|Jo Roe|north', 'Sea|Jo Roe|south', 'Sea|Jo Roe'], [0, 1, 2]],
     ['a blank that must not bridge two subtitles', ['Sea|Jo Roe', 'Sea|Jo Roe|north', 'Sea|Jo Roe|south'], [0, 0, 2]],
+    [
+      'a spin-off with volumes of its own',
+      ['Tides, Vol. 1|Jo Roe', 'Tides: No Regrets, Volume 01|Jo Roe', 'Tides: Volume 1|Jo Roe'],
+      [0, 1, 0],
+    ],
+    ['a part named in words', ['Sea|Jo Roe', 'Sea: First Part|Jo Roe'], [0, 1]],
     ['an adaptation', ['Sea|Jo Roe', 'Sea: The Graphic Novel|Jo Roe'], [0, 1]],
     ['languages', ['Emma|Jane Austen|||en', 'Emma|Jane Austen|||fr'], [0, 1]],
     ['other authors and none', ['Poems|Jo Roe', 'Poems|Al Doe', 'Poems', 'Poems'], [0, 1, 2, 3]],
@@ -157,4 +163,30 @@ describe.each([
     await add(rows);
     expect(await at.works()).toEqual(works);
   });
+});
+
+it.each([
+  ['Jo Roe, Al Doe', 'Slash, Anthony Bozza', 'Slash'],
+  ['Jo Roe, Al Doe', 'Austen, Jane', 'Jane Austen'],
+  ['Roe, Jo', 'Doyle, Arthur Conan', 'Arthur Conan Doyle'],
+  ['Roe, Jo', 'Vargas Llosa, Jorge Mario', 'Jorge Mario Vargas Llosa'],
+])('among authors like "%s", reads "%s" as %s', async (usual, typed, author) => {
+  const others = Array.from({ length: 9 }, (_, number) => `Book ${number},"${usual}"`);
+  await at.load(csv('title,author', `Memoirs,"${typed}"`, ...others));
+  expect((await at.titles())[0]).toMatchObject({ title: 'Memoirs', author });
+});
+
+it('joins an author written in two columns', async () => {
+  await at.load(
+    csv('Title,Author last name,Author first name,Holding library', 'Emma,Austen,Jane,CEN', 'Odyssey,Homer,,'),
+  );
+  expect(await at.titles()).toMatchObject([{ author: 'Jane Austen' }, { author: 'Homer' }]);
+  expect(await at.copies()).toMatchObject([{ libraryId: at.central }]);
+});
+
+it('rejects a row that an unquoted comma has shifted, even when only an empty cell spills over', async () => {
+  const report = await at.load(
+    csv('title,author,publisher', 'Emma,Austen, Jane,', 'Sea,Jo Roe,', 'Sun,Jo Roe,Pan', 'Sky,Jo Roe,Pan,'),
+  );
+  expect(report).toMatchObject({ created: 3, rejected: [{ at: 2, reason: expect.stringContaining('quotes') }] });
 });

@@ -85,12 +85,33 @@ it('never shows a password, and deletes a members file once it is done with', as
   const done = await job.run();
   expect(done).toMatchObject({ hasFile: false, report: { created: 1, rejectedCount: 3 } });
   const rejected = (await admin('GET', `${job.path}/rejected`)).body;
-  expect(rejected).toContain('Bob');
+  expect(rejected).toContain('3,A member ID is required.');
   expect(JSON.stringify([answers, done, rejected])).not.toContain('hush');
 
   await discardOldFiles({ ...at.region, now: () => new Date(Date.now() + HOUR_MS + MINUTE_MS) });
   expect(await keptFiles()).toBe(before + 1);
   expect((await admin('POST', `${headless.path}/run`, {})).body.code).toBe('file_gone');
+});
+
+it('shows no password that has slipped into another column, and stores none', async () => {
+  const rows = [
+    'S1,Ann,hush-1,CEN,yes,',
+    'S2,hush-2,CEN,yes,active,',
+    'S3,hush-3,CEN,,,',
+    'S4,Doe, Dee,hush-4,,',
+    'S5,Doe,Dee,hush-5,,,',
+    'S6,Doe,Dee,Jr,hush-6,',
+    'Cy,hush-7,,,,',
+    'S8,hush-8',
+  ];
+  const job = await upload('members', csv('member no,name,password,home library,consent,status', ...rows));
+  const headless = await upload('members', csv('S9,Flo,hush-9,Library'));
+  const previews = [await job.preview(), await job.preview({ mapping: { name: 1 } }), await headless.preview()];
+  expect(previews[0].sample.rows.slice(0, 2)).toEqual([['S1', 'Ann', 'CEN', 'yes', ''], ['Line 3 is hidden']]);
+  const done = await job.run();
+  expect(done.report).toMatchObject({ created: 1, rejectedCount: 7 });
+  const downloads = [await admin('GET', `${job.path}/rejected`), await admin('GET', '/staff/members.csv')];
+  expect(JSON.stringify([previews, done, downloads])).not.toContain('hush');
 });
 
 it('says that a job whose process went silent was interrupted, and runs it again', async () => {

@@ -12,6 +12,8 @@ export type Columns<Key extends string = string> = Record<Key, Column>;
 /** Where each column is in a row, counted from 0. */
 export type Mapping<Key extends string = string> = Partial<Record<Key, number>>;
 
+export const hasSecrets = (columns: Columns): boolean => Object.values(columns).some(({ secret }) => secret);
+
 /** A header as it is compared: `Call_No.` and `call no` are the same. */
 export function headerKey(header: string): string {
   return header

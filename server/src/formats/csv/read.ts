@@ -1,6 +1,6 @@
 import { invalid } from '@library/domain/errors';
 import { decodeText, type Bytes } from '../text';
-import { matchColumns, missingColumns, type Columns, type Mapping } from './columns';
+import { hasSecrets, matchColumns, missingColumns, type Columns, type Mapping } from './columns';
 import { RowSplitter, withPlainLineEnds, type Line } from './lines';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -9,7 +9,7 @@ const MAX_ROWS_ABOVE_HEADER = 50;
 const MAX_COLUMNS = 1000;
 
 export interface CsvRow<Key extends string = string> extends Line {
-  /** Each column's trimmed text, and `''` for a column that the file lacks. A secret is exactly as it was written. */
+  /** Each column's trimmed text, and `''` for a column that the file lacks. A secret keeps its own spaces. */
   values: Record<Key, string>;
 }
 
@@ -29,6 +29,8 @@ export interface CsvTable<Key extends string = string> {
 interface Layout {
   separator: string;
   header: Line;
+  /** The cells of a row: the header's, or more where most rows end in separators. */
+  rowLength: number;
 }
 
 const filledCells = ({ cells }: Line): number => cells.filter((cell) => cell.trim()).length;
@@ -43,16 +45,28 @@ function findLayout(head: string, columns: Columns): Layout | undefined {
       const named = Object.keys(matchColumns(columns, header.cells.slice(0, MAX_COLUMNS))).length;
       const width = filledCells(header);
       const wider = best && width > best.width && (!named || header.line === best.header.line);
-      if (!best || named > best.named || (named === best.named && wider)) best = { separator, header, named, width };
+      if (best && named <= best.named && !(named === best.named && wider)) continue;
+      const lengths = rows.filter(({ line }) => line > header.line).map(({ cells }) => cells.length);
+      const median = lengths.sort((a, b) => a - b)[(lengths.length - 1) >> 1] ?? 0;
+      best = { separator, header, named, width, rowLength: Math.max(header.cells.length, median) };
     }
   }
   return best;
 }
 
+const KEPT_AS_TEXT = /^="([^"]*)"$/;
+const startsWithSpace = (cell: string): boolean => cell.startsWith(' ');
+
 /** Undoes what keeps a cell as text in a spreadsheet: `="0123"`, or an apostrophe before a number or a formula. */
 function cellText(cell: string): string {
   const text = cell.trim().normalize('NFC');
-  return /^="([^"]*)"$/.exec(text)?.[1] ?? text.replace(/^'(?=[=+@-]|\d+[Xx]?$)/, '');
+  return KEPT_AS_TEXT.exec(text)?.[1] ?? text.replace(/^'(?=[=+@-]|\d+[Xx]?$)/, '');
+}
+
+/** Spaces belong to a secret, unless the header shows that the file puts them around its separators. */
+function secretText(cell: string, padded: boolean): string {
+  const text = padded ? cell.trim() : cell;
+  return KEPT_AS_TEXT.exec(text)?.[1] ?? text;
 }
 
 async function* rowsBelow(layout: Layout, head: string, rest: AsyncIterable<string>): AsyncGenerator<Line> {
@@ -85,18 +99,27 @@ export async function readCsv<Key extends string>(
   const mapping = options.mapping ?? matchColumns(columns, headers);
   const keys = Object.keys(columns) as Key[];
 
+  const padded = layout.header.cells.slice(1).every(startsWithSpace);
+
+  /** An unquoted `Doe, Dee` moves the later cells along, which only the row's length shows when the last is empty. */
+  function overflows(cells: string[]): boolean {
+    if (cells.slice(headers.length).some((cell) => cell.trim())) return true;
+    if (cells.length <= layout!.rowLength) return false;
+    return hasSecrets(columns) || (!padded && cells.slice(1).some((cell) => cell.trim() && startsWithSpace(cell)));
+  }
+
   async function* rows(): AsyncGenerator<CsvRow<Key>> {
     for await (const row of rowsBelow(layout!, head, pieces)) {
       const { cells } = row;
       const repeatsHeader = headers.length > 1 && headers.every((header, place) => header === cells[place]?.trim());
       if (!row.fault && (repeatsHeader || !filledCells(row))) continue;
-      if (cells.slice(headers.length).some((cell) => cell.trim())) {
+      if (overflows(cells)) {
         row.fault = 'The row has more cells than the header. A cell that holds the separator needs quotes around it.';
       }
       const values = {} as Record<Key, string>;
       for (const key of keys) {
         const cell = cells[mapping[key] ?? -1] ?? '';
-        values[key] = columns[key].secret || !cell ? cell : cellText(cell);
+        values[key] = cell && (columns[key].secret ? secretText(cell, padded) : cellText(cell));
       }
       yield { values, ...row };
     }

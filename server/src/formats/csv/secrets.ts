@@ -1,11 +1,8 @@
 import { invalid } from '@library/domain/errors';
-import { matchColumns, placesOf, type Columns } from './columns';
-import type { Line } from './lines';
+import { hasSecrets, matchColumns, placesOf, type Columns } from './columns';
 import type { CsvTable } from './read';
 
 type Heading = Pick<CsvTable, 'headers' | 'mapping'>;
-
-const hasSecrets = (columns: Columns): boolean => Object.values(columns).some(({ secret }) => secret);
 
 /** The places that are read as a secret or headed like one. */
 function secretPlaces(columns: Columns, { headers, mapping }: Heading): number[] {
@@ -14,9 +11,12 @@ function secretPlaces(columns: Columns, { headers, mapping }: Heading): number[]
   );
 }
 
-/** A file without a header has someone's password in its first row, which must not be shown as one. */
+/**
+ * A file without a header has someone's password in its first row, which must not be shown as one. A single
+ * known word proves nothing, since a library may be called "Library" and a password "password".
+ */
 export function requireKnownHeader(columns: Columns, headers: string[]): void {
-  if (hasSecrets(columns) && !Object.keys(matchColumns(columns, headers)).length) {
+  if (hasSecrets(columns) && Object.keys(matchColumns(columns, headers)).length < 2) {
     const labels = Object.values(columns).flatMap(({ label, required }) => (required ? `"${label}"` : []));
     throw invalid(`The file needs a header row that names its columns, such as ${labels.join(', ')}.`);
   }
@@ -30,17 +30,4 @@ export function requireSecretsKept(columns: Columns, heading: Heading): void {
       throw invalid(`A column of passwords cannot be read as "${label}".`);
     }
   }
-}
-
-/**
- * A row's cells as staff may see them. Where a file has secrets, those are only the cells known to be something else,
- * and none of a row that is too long or short, whose cells may have moved.
- */
-export function cellsToShow(columns: Columns, heading: Heading): (row: Line) => string[] {
-  if (!hasSecrets(columns)) return ({ cells }) => cells;
-  const secrets = secretPlaces(columns, heading);
-  const known = Object.values(heading.mapping).filter((place) => !secrets.includes(place!));
-  const { headers } = heading;
-  return ({ cells }) =>
-    headers.map((_, place) => (cells.length === headers.length && known.includes(place) ? cells[place]! : ''));
 }

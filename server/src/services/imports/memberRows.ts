@@ -1,7 +1,9 @@
+import { withSurname } from '@library/domain/catalogue/names';
 import { invalid } from '@library/domain/errors';
 import type { Member } from '@library/domain/schemas/member';
 import { memberDetailsSchema } from '@library/domain/schemas/memberAdmin';
-import { headerKey, type Columns } from '../../formats/csv/columns';
+import { headerKey, type Columns, type Mapping } from '../../formats/csv/columns';
+import type { CsvRow } from '../../formats/csv/read';
 
 export const MEMBER_FILE_COLUMNS = {
   memberNo: {
@@ -26,8 +28,20 @@ export const MEMBER_FILE_COLUMNS = {
   name: {
     label: 'name',
     required: true,
-    synonyms: ['full name', 'member name', 'patron name', 'borrower name', '이름', '성명'],
+    synonyms: [
+      'full name',
+      'member name',
+      'patron name',
+      'borrower name',
+      '이름',
+      '성명',
+      'first name',
+      'forename',
+      'forenames',
+      'given name',
+    ],
   },
+  surname: { label: 'surname', synonyms: ['last name', 'family name'] },
   password: {
     label: 'password',
     required: true,
@@ -42,7 +56,9 @@ export const MEMBER_FILE_COLUMNS = {
   status: { label: 'status', synonyms: ['member status', 'account status', '상태'] },
 } satisfies Columns;
 export type MemberColumn = keyof typeof MEMBER_FILE_COLUMNS;
-export const MEMBER_FILE_HEADERS = Object.values(MEMBER_FILE_COLUMNS).map(({ label }) => label);
+export const MEMBER_FILE_HEADERS = (['memberNo', 'name', 'password', 'library', 'consent', 'status'] as const).map(
+  (key) => MEMBER_FILE_COLUMNS[key].label,
+);
 
 export interface MemberEntry {
   memberNo: string;
@@ -73,13 +89,38 @@ function chosen<Value>(cell: string, meanings: Map<string, Value>, rule: string)
   return value;
 }
 
+/**
+ * Whether a missing or split cell has moved the password into another column, where it would be stored and shown: the
+ * row stops short of the password's place, or that place holds what belongs beside it.
+ */
+export function hasSlipped(
+  { cells, values }: CsvRow<MemberColumn>,
+  mapping: Mapping<MemberColumn>,
+  libraries: Map<string, unknown>,
+): boolean {
+  if (cells.length <= mapping.password!) return true;
+  const beside = [
+    ['library', libraries],
+    ['consent', CONSENT],
+    ['status', STATUS],
+  ] as const;
+  return beside.some(([column, known]) => {
+    if (mapping[column] === undefined || known.has(headerKey(values[column]))) return false;
+    const endsSplitName = values[column] !== '' && values.password.startsWith(' ');
+    return endsSplitName || known.has(headerKey(values.password));
+  });
+}
+
 /** No message quotes a cell: in a row whose cells have slipped, any of them could be the password. */
 export function readMemberRow(values: Record<MemberColumn, string>): MemberEntry {
-  const details = memberDetailsSchema.safeParse({ memberNo: values.memberNo, name: values.name.replace(/\s+/g, ' ') });
+  const fullName = withSurname(values.name, values.surname).replace(/\s+/g, ' ');
+  const details = memberDetailsSchema.safeParse({ memberNo: values.memberNo, name: fullName });
   if (!details.success) throw invalid(details.error.issues[0]!.message);
   const { memberNo, name } = details.data;
-  if (NUMBER_ROUNDED_BY_A_SPREADSHEET.test(memberNo)) {
-    throw invalid('A spreadsheet has rounded the member ID. Format the column as text and enter it again.');
+  for (const [label, cell] of Object.entries({ 'member ID': memberNo, password: values.password })) {
+    if (NUMBER_ROUNDED_BY_A_SPREADSHEET.test(cell)) {
+      throw invalid(`A spreadsheet has rounded the ${label}. Format the column as text and enter it again.`);
+    }
   }
   return {
     memberNo,

@@ -2,13 +2,14 @@ import { invalid } from '@library/domain/errors';
 import { passwordSchema } from '@library/domain/schemas/member';
 import pLimit from 'p-limit';
 import { headerKey } from '../../formats/csv/columns';
+import type { CsvRow } from '../../formats/csv/read';
 import { insertDecisions } from '../../repositories/consent';
 import { listHomeLibraries } from '../../repositories/memberLists';
 import { findMembersByNumber, insertMembers, updateMember, type MemberRow } from '../../repositories/members';
 import { hashPassword } from '../../system/secrets';
 import { catchUpMember } from '../lending/settle';
 import type { Importer, ImportRun } from './importer';
-import { MEMBER_FILE_COLUMNS, readMemberRow, type MemberColumn, type MemberEntry } from './memberRows';
+import { hasSlipped, MEMBER_FILE_COLUMNS, readMemberRow, type MemberColumn, type MemberEntry } from './memberRows';
 
 /** As many as Node has threads for, and no queue behind them that a sign-in would have to wait in. */
 const hashing = pLimit(Number(process.env.UV_THREADPOOL_SIZE) || 4);
@@ -80,7 +81,7 @@ export const membersImporter: Importer<MemberColumn> = {
   kind: 'members',
   columns: MEMBER_FILE_COLUMNS,
   async run(run) {
-    const { batches } = await run.csv(200);
+    const { batches, mapping } = await run.csv(200);
     const libraries = await listHomeLibraries(run.region.db);
     const libraryIds = new Map([
       ...libraries.map(({ id, name }) => [headerKey(name), id] as const),
@@ -89,7 +90,13 @@ export const membersImporter: Importer<MemberColumn> = {
     libraryIds.delete('');
     const firstLines = new Map<string, number>();
 
-    function toEntry(values: Record<MemberColumn, string>, line: number): Entry {
+    function toEntry(row: CsvRow<MemberColumn>): Entry {
+      if (hasSlipped(row, mapping, libraryIds)) {
+        throw invalid(
+          'The cells are not under their headers. Look for a missing cell, or a comma without quotes around its cell.',
+        );
+      }
+      const { values, line } = row;
       const entry = readMemberRow(values);
       const first = firstLines.get(entry.memberNo.toUpperCase());
       if (first) throw invalid(`Line ${first} has the same member ID.`);
@@ -101,7 +108,7 @@ export const membersImporter: Importer<MemberColumn> = {
     }
 
     for await (const rows of batches) {
-      const entries = rows.flatMap(({ line, values }) => run.attempt(line, () => toEntry(values, line)) ?? []);
+      const entries = rows.flatMap((row) => run.attempt(row.line, () => toEntry(row)) ?? []);
       const unknown = await updateMembers(run, entries);
       if (unknown.length) await createMembers(run, unknown);
     }

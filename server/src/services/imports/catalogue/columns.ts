@@ -3,7 +3,11 @@ import type { Columns } from '../../../formats/csv/columns';
 export const CATALOGUE_COLUMNS = {
   title: { label: 'title', required: true, synonyms: ['book title', 'main title', 'title proper', 'titles', 'book'] },
   subtitle: { label: 'subtitle' },
-  author: { label: 'author', synonyms: ['authors', 'author name', 'creator', 'writer', 'by'] },
+  author: {
+    label: 'author',
+    synonyms: ['authors', 'author name', 'creator', 'writer', 'by', 'author first name', 'author forename'],
+  },
+  authorSurname: { label: 'author surname', synonyms: ['author last name'] },
   publisher: { label: 'publisher', synonyms: ['publishers', 'publisher name', 'published by', 'imprint'] },
   year: {
     label: 'year',
@@ -31,7 +35,18 @@ export const CATALOGUE_COLUMNS = {
   format: { label: 'format', synonyms: ['material type', 'item type', 'medium', 'binding'] },
   library: {
     label: 'library',
-    synonyms: ['library code', 'branch code', 'branch', 'library name', 'branch name', 'home library', 'home branch'],
+    synonyms: [
+      'library code',
+      'branch code',
+      'branch',
+      'library name',
+      'branch name',
+      'home library',
+      'home branch',
+      'owning library',
+      'holding library',
+      'location',
+    ],
   },
   callNumber: { label: 'call number', synonyms: ['call no', 'shelfmark', 'classmark', 'item call number', 'dewey'] },
   copies: {

@@ -1,7 +1,7 @@
 import { categoryOf } from '@library/domain/catalogue/categories';
 import { restoreIsbn } from '@library/domain/catalogue/damagedIsbn';
 import { languageCode } from '@library/domain/catalogue/languages';
-import { splitNames } from '@library/domain/catalogue/names';
+import { splitNames, withSurname, type CommaUse } from '@library/domain/catalogue/names';
 import { plainVolume } from '@library/domain/catalogue/works';
 import { invalid } from '@library/domain/errors';
 import type { Format, Medium } from '@library/domain/formats';
@@ -97,7 +97,7 @@ function readCopies(values: Values, warnings: string[]): Item[] {
   }));
 }
 
-export function entryFromCsv(row: CsvRow<CatalogueColumn>): Entry {
+export function entryFromCsv(row: CsvRow<CatalogueColumn>, commaUse?: CommaUse): Entry {
   const values = { ...row.values };
   for (const column of Object.keys(values) as CatalogueColumn[]) {
     const cell = values[column];
@@ -122,7 +122,7 @@ export function entryFromCsv(row: CsvRow<CatalogueColumn>): Entry {
   const [, format = 'print', medium = 'book'] =
     from(values.format, kind, 'is not a known format; read as print.') ?? [];
   const onDisc = format === 'audiobook' && items.length > 0;
-  const [author = '', ...contributors] = splitNames(values.author);
+  const [author = '', ...contributors] = splitNames(withSurname(values.author, values.authorSurname), commaUse);
   const [isbn = null, ...otherIsbns] = readIsbns(values);
   const subjects = values.subjects.split(/ ?[;|] ?/).filter(Boolean);
   const fields = {

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
+import { usualCommaUse, type CommaUse } from '@library/domain/catalogue/names';
 import { invalid } from '@library/domain/errors';
 import { LEADER, readIso2709 } from '../../../formats/marc/iso2709';
 import { readMarcXml } from '../../../formats/marc/marcxml';
@@ -42,8 +43,10 @@ function marcRecords(run: ImportRun<CatalogueColumn>, format: FileFormat): Async
 export async function* readEntries(run: ImportRun<CatalogueColumn>, batchSize: number): AsyncGenerator<Entry[]> {
   const format = await catalogueFormat(run.file.path);
   if (format.name === 'csv') {
+    let commaUse: CommaUse | undefined;
     for await (const rows of (await run.csv(batchSize)).batches) {
-      yield rows.flatMap((row) => run.attempt(row.line, () => entryFromCsv(row)) ?? []);
+      commaUse ??= usualCommaUse(rows.map(({ values }) => values.author));
+      yield rows.flatMap((row) => run.attempt(row.line, () => entryFromCsv(row, commaUse)) ?? []);
     }
     return;
   }
