@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -63,9 +63,17 @@ interface ScrollProps {
 export function Scroll({ flush, query, children }: ScrollProps): ReactElement {
   const styles = useStyles();
   const { accent } = useColors();
+  // Only a pull shows the spinner. For a refresh that nobody asked for, it would push the content down under a finger.
+  const [pulled, setPulled] = useState(false);
+  const busy = query?.isRefetching === true;
+  useEffect(() => (busy ? () => setPulled(false) : undefined), [busy]);
+  const pull = (): void => {
+    setPulled(true);
+    query?.refetch();
+  };
   const refresh =
     query && Platform.OS !== 'web' ? (
-      <RefreshControl refreshing={query.isRefetching} onRefresh={query.refetch} tintColor={accent} />
+      <RefreshControl refreshing={pulled && busy} onRefresh={pull} tintColor={accent} />
     ) : undefined;
   return (
     <ScrollView
