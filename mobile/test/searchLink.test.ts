@@ -1,4 +1,5 @@
 import { NO_FILTERS, readSearchLink, writeSearchLink } from '../src/hooks/searchLink';
+import { titleToOpen } from '../src/hooks/useOpenWork';
 
 test('a search survives its link', () => {
   const request = {
@@ -14,4 +15,11 @@ test('a search survives its link', () => {
 
 test('defaults stay out of the link, and unknown values out of the search', () => {
   expect(writeSearchLink(readSearchLink({ format: 'scroll', sort: 'height', available: 'no' }))).toEqual({});
+});
+
+test('a work opens at its e-book only if that is held', () => {
+  const work = (held) => ({
+    formats: ['ebook', 'print'].map((format) => ({ titleId: format, format, held, available: held })),
+  });
+  expect([titleToOpen(work(true)), titleToOpen(work(false))]).toEqual(['ebook', 'print']);
 });

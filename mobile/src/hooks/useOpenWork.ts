@@ -9,7 +9,9 @@ type Wanted = Partial<Pick<Filters, 'format' | 'library'>>;
 export function titleToOpen({ formats }: SearchItem, { format: asked = [], library = [] }: Wanted = {}): string {
   const merit = ({ format, held, available }: SearchItem['formats'][number]): number => {
     const wanted = asked.length ? asked.includes(format) : library.length > 0 && format === 'print';
-    return 8 * Number(wanted) + 4 * Number(held) + 2 * Number(available) + Number(format === 'ebook');
+    return (
+      8 * Number(wanted) + 4 * Number(held) + 2 * Number(available) + Number(format === (held ? 'ebook' : 'print'))
+    );
   };
   return formats.reduce((best, next) => (merit(next) > merit(best) ? next : best)).titleId;
 }

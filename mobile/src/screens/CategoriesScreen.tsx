@@ -7,7 +7,7 @@ import { Answered, Empty } from '../components/kit/States';
 import { Tap } from '../components/kit/Tap';
 import { Text } from '../components/kit/Text';
 import { useCategories } from '../hooks/useCatalogue';
-import { useOpenTab } from '../hooks/useOpenTab';
+import { useStackedSearch } from '../hooks/useStackedSearch';
 import { radius, space } from '../theme';
 import { BINDINGS } from '../theme/bindings';
 import { counted } from '../wording/counts';
@@ -15,18 +15,18 @@ import { counted } from '../wording/counts';
 const E_FORMATS = 'ebook|audiobook';
 
 const stockOf = ({ ebooks, audiobooks }: Category): string =>
-  [ebooks && counted(ebooks, 'e-book'), audiobooks && counted(audiobooks, 'audiobook')].filter(Boolean).join(' · ');
+  [ebooks && counted(ebooks, 'e-book'), audiobooks && counted(audiobooks, 'audiobook')].filter(Boolean).join('\n');
 
 export default function CategoriesScreen(): ReactElement {
   const categories = useCategories();
-  const openTab = useOpenTab();
+  const openSearch = useStackedSearch();
   return (
     <Screen title="E-Library">
       <Answered query={categories}>
         {(all) =>
           all.length === 0 ? (
             <Empty icon="reader-outline" title="No e-books or audiobooks yet">
-              <Button label="Browse the print catalogue" onPress={() => openTab('Search', { format: 'print' })} />
+              <Button label="Browse the print catalogue" onPress={() => openSearch({ format: 'print' })} />
             </Empty>
           ) : (
             <Scroll query={categories}>
@@ -38,7 +38,7 @@ export default function CategoriesScreen(): ReactElement {
                     <Tap
                       key={category.name}
                       role="link"
-                      onPress={() => openTab('Search', { category: category.name, format: E_FORMATS })}
+                      onPress={() => openSearch({ category: category.name, format: E_FORMATS })}
                       style={[styles.tile, { backgroundColor: cloth }]}
                     >
                       <Text kind="row" style={{ color: label }}>
@@ -54,7 +54,7 @@ export default function CategoriesScreen(): ReactElement {
               <Button
                 look="outlined"
                 label="All e-books and audiobooks"
-                onPress={() => openTab('Search', { format: E_FORMATS })}
+                onPress={() => openSearch({ format: E_FORMATS })}
               />
             </Scroll>
           )
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: 132,
     minHeight: 96,
     justifyContent: 'flex-end',
     gap: space.xs,

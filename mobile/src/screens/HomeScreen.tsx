@@ -7,6 +7,7 @@ import { Screen, Scroll } from '../components/kit/Screen';
 import { Answered, Empty } from '../components/kit/States';
 import { Text } from '../components/kit/Text';
 import { DueSummary } from '../components/lending/DueSummary';
+import { LastUpdated } from '../components/library/LastUpdated';
 import { QueryField } from '../components/search/QueryField';
 import { WorkCarousel } from '../components/search/WorkCarousel';
 import { useMember } from '../hooks/useMember';
@@ -22,7 +23,11 @@ export default function HomeScreen(): ReactElement {
   const openTab = useOpenTab();
   const arrivals = useWorkList('new-arrivals');
   const borrowed = useWorkList('most-borrowed');
-  const lists = { ...arrivals, refetch: () => Promise.all([arrivals.refetch(), borrowed.refetch()]) };
+  const lists = {
+    ...arrivals,
+    error: arrivals.error ?? borrowed.error,
+    refetch: () => Promise.all([arrivals.refetch(), borrowed.refetch()]),
+  };
   const search = (q: string): void => {
     rememberSearch(q);
     openTab('Search', q ? { q } : {});
@@ -36,7 +41,11 @@ export default function HomeScreen(): ReactElement {
             <Text kind="eyebrow" ink="accent" style={styles.regionName}>
               {region?.name ?? 'Public Libraries'}
             </Text>
-            {region?.demo && <Badge label="Demo" tone="accent" />}
+            {region?.demo && (
+              <View>
+                <Badge label="Demo" tone="accent" />
+              </View>
+            )}
           </View>
           <Text kind="page" heading={1}>
             {member ? 'What will you read next?' : 'Find your next book'}
@@ -47,6 +56,7 @@ export default function HomeScreen(): ReactElement {
           <Shortcuts />
           <DueSummary />
         </View>
+        {arrivals.data && <LastUpdated query={lists} />}
         <Answered query={lists} keepsLast>
           {(items) =>
             items.length === 0 ? (
@@ -62,6 +72,7 @@ export default function HomeScreen(): ReactElement {
         </Answered>
         <WorkCarousel
           title="Most borrowed"
+          whenEmpty={borrowed.data && 'Nothing has been borrowed yet.'}
           caption={`In the last ${POPULARITY_DAYS} days`}
           ranked
           items={borrowed.data ?? []}

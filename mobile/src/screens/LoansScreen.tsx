@@ -7,7 +7,7 @@ import { CurrentLoans } from '../components/lending/CurrentLoans';
 import { LoanHistory } from '../components/lending/LoanHistory';
 import { Reservations } from '../components/lending/Reservations';
 import type { LoansTabParams } from '../routes';
-import { space, themedStyles, typeScale, useColors } from '../theme';
+import { themedStyles, typeScale, useColors } from '../theme';
 
 const Tab = createMaterialTopTabNavigator<LoansTabParams>();
 
@@ -41,6 +41,6 @@ export default function LoansScreen(): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   bar: { elevation: 0, boxShadow: 'none', borderBottomWidth: 1, borderColor: colors.line },
-  label: { ...typeScale.label, fontFamily: Platform.select({ web: 'System' }) },
-  tab: { paddingHorizontal: space.xs },
+  label: { ...typeScale.label, margin: 0, fontFamily: Platform.select({ web: 'System' }) },
+  tab: { paddingHorizontal: 0 },
 }));

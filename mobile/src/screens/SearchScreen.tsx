@@ -2,11 +2,12 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SearchRequest } from '../api/catalogue';
-import { IconButton } from '../components/kit/Button';
+import { CallFailure } from '../api/http';
+import { Button, IconButton } from '../components/kit/Button';
 import { Chip, ChipGroup } from '../components/kit/Chip';
 import { Notice } from '../components/kit/Notice';
 import { Screen } from '../components/kit/Screen';
-import { Answered } from '../components/kit/States';
+import { Answered, Empty, Loading } from '../components/kit/States';
 import { FilterLine } from '../components/search/FilterLine';
 import { FilterSheet } from '../components/search/FilterSheet';
 import { NoMatches } from '../components/search/NoMatches';
@@ -27,6 +28,9 @@ export default function SearchScreen({ route }: ScreenProps<'Search'>): ReactEle
   const search = useSearch(request);
   const [typed, setTyped] = useState<string>();
   const [filtering, setFiltering] = useState(false);
+  // A search opened from a tag or a category lies above the screen that it came from.
+  const stack = navigation.getParent();
+  const [stacked] = useState(() => (stack?.getState().index ?? 0) > 0);
   const suggestions = useSuggestions(request.q, typed === request.q);
 
   const change = (changes: Partial<SearchRequest>): void => {
@@ -48,7 +52,12 @@ export default function SearchScreen({ route }: ScreenProps<'Search'>): ReactEle
   return (
     <Screen title={request.q ? `Search: ${request.q}` : 'Search'} bar="tab-bare">
       <View style={styles.controls}>
-        <QueryField query={request.q} onType={type} onSubmit={submit}>
+        <QueryField
+          query={request.q}
+          onType={type}
+          onSubmit={submit}
+          onBack={stacked ? () => stack?.goBack() : undefined}
+        >
           <IconButton
             look="idle"
             icon={filters ? 'funnel' : 'funnel-outline'}
@@ -57,7 +66,7 @@ export default function SearchScreen({ route }: ScreenProps<'Search'>): ReactEle
             onPress={() => setFiltering(true)}
           />
         </QueryField>
-        {suggestions.length > 0 ? (
+        {suggestions.length > 0 && (
           <ChipGroup scrolls>
             {suggestions.map(({ kind, text }) => (
               <Chip
@@ -68,37 +77,51 @@ export default function SearchScreen({ route }: ScreenProps<'Search'>): ReactEle
               />
             ))}
           </ChipGroup>
-        ) : (
-          <FilterLine filters={request} onChange={change} />
         )}
+        {(filters > 0 || suggestions.length === 0) && <FilterLine filters={request} onChange={change} />}
       </View>
-      <Answered query={search} keepsLast={search.isFetchNextPageError}>
-        {({ items, total, correctedQuery }) =>
-          total === 0 ? (
-            <NoMatches request={request} onClearFilters={() => change(NO_FILTERS)} />
-          ) : (
-            <>
-              {!request.q && <RecentSearches onChoose={submit} />}
-              <ResultsBar total={total} sort={request.sort} onSort={(sort) => change({ sort })} />
-              <Results
-                request={request}
-                search={search}
-                items={items}
-                header={
-                  correctedQuery ? (
-                    <View style={styles.corrected}>
-                      <Notice
-                        tone="accent"
-                        message={`Nothing matched as typed. Showing results for “${correctedQuery}”.`}
-                      />
-                    </View>
-                  ) : null
-                }
-              />
-            </>
-          )
-        }
-      </Answered>
+      {search.error instanceof CallFailure && search.error.status === 422 ? (
+        <Empty icon="link-outline" title="This search link is not valid">
+          <Button label="Start a new search" onPress={() => change({ ...NO_FILTERS, q: '' })} />
+        </Empty>
+      ) : (
+        <Answered query={search} keepsLast={search.isFetchNextPageError}>
+          {({ items, total, correctedQuery }) =>
+            total === 0 ? (
+              search.isPlaceholderData ? (
+                <Loading />
+              ) : (
+                <NoMatches request={request} onClearFilters={() => change(NO_FILTERS)} />
+              )
+            ) : (
+              <>
+                {!request.q && filters === 0 && <RecentSearches onChoose={submit} />}
+                <ResultsBar
+                  total={total}
+                  outdated={search.isPlaceholderData}
+                  sort={request.sort}
+                  onSort={(sort) => change({ sort })}
+                />
+                <Results
+                  request={request}
+                  search={search}
+                  items={items}
+                  header={
+                    correctedQuery ? (
+                      <View style={styles.corrected}>
+                        <Notice
+                          tone="accent"
+                          message={`Nothing matched as typed. Showing results for “${correctedQuery}”.`}
+                        />
+                      </View>
+                    ) : null
+                  }
+                />
+              </>
+            )
+          }
+        </Answered>
+      )}
       {filtering && <FilterSheet request={request} onApply={change} onClose={() => setFiltering(false)} />}
     </Screen>
   );

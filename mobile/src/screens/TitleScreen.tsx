@@ -7,6 +7,7 @@ import { Card } from '../components/kit/Card';
 import { Screen, Scroll } from '../components/kit/Screen';
 import { Answered, Empty } from '../components/kit/States';
 import { TitleActions } from '../components/lending/TitleActions';
+import { LastUpdated } from '../components/library/LastUpdated';
 import { WorkCarousel } from '../components/search/WorkCarousel';
 import { About } from '../components/title/About';
 import { FormatSwitch, OtherEditions } from '../components/title/Editions';
@@ -37,6 +38,7 @@ export default function TitleScreen({ route }: ScreenProps<'Title'>): ReactEleme
       <Answered query={query} keepsLast>
         {(title) => (
           <Scroll key={title.id} flush query={query}>
+            {!query.isPlaceholderData && <LastUpdated query={query} />}
             <View style={styles.cards}>
               <Card>
                 <TitleHeader title={title} />

@@ -1,6 +1,6 @@
 import type { Credentials } from '@library/domain/schemas/member';
 import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { useSession } from '../../stores/session';
 import { Button, IconButton } from '../kit/Button';
 import { Field } from '../kit/Field';
@@ -19,7 +19,10 @@ export function PasswordForm({ busy, onSubmit }: Props): ReactElement {
 
   const submit = (): void => {
     setTried(true);
-    if (memberNo.trim() && password && !busy) onSubmit({ memberNo, password });
+    if (!memberNo.trim() || !password || busy) return;
+    // On a small phone the keyboard would keep a refusal out of sight.
+    Keyboard.dismiss();
+    onSubmit({ memberNo, password });
   };
 
   return (

@@ -1,17 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, themedStyles } from '../../theme';
+import { space, TARGET, themedStyles } from '../../theme';
 import { Cover } from './Cover';
 import { Tap } from './Tap';
 import { Text } from './Text';
+
+const COVER_WIDTH = 64;
 
 interface Props {
   book: { title: string; author: string; coverUrl: string | null };
   onPress: () => void;
   /** Replaces the title's line. */
   heading?: string;
-  /** Replaces the author's line. */
-  byline?: string;
+  /** Small chips that lead elsewhere, at the foot of the row in place of the author's line. */
+  tags?: ReactNode;
   localCoverUri?: string;
   /** Badges and details below the author. */
   children?: ReactNode;
@@ -23,7 +25,7 @@ export function BookRow({
   book,
   onPress,
   heading = book.title,
-  byline = book.author,
+  tags,
   localCoverUri,
   children,
   trailing,
@@ -31,20 +33,23 @@ export function BookRow({
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Tap role="link" onPress={onPress} style={styles.main}>
-        <Cover book={book} width={64} localUri={localCoverUri} />
-        <View style={styles.text}>
-          <Text kind="row" numberOfLines={2}>
-            {heading}
-          </Text>
-          {Boolean(byline) && (
-            <Text ink="inkSoft" numberOfLines={1}>
-              {byline}
+      <View style={styles.grow}>
+        <Tap role="link" onPress={onPress} style={styles.main}>
+          <Cover book={book} width={COVER_WIDTH} localUri={localCoverUri} />
+          <View style={[styles.text, Boolean(tags) && styles.aboveTags]}>
+            <Text kind="row" numberOfLines={2}>
+              {heading}
             </Text>
-          )}
-          {children}
-        </View>
-      </Tap>
+            {!tags && Boolean(book.author) && (
+              <Text ink="inkSoft" numberOfLines={1}>
+                {book.author}
+              </Text>
+            )}
+            {children}
+          </View>
+        </Tap>
+        {tags && <View style={styles.tags}>{tags}</View>}
+      </View>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
@@ -57,7 +62,19 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
-  main: { flex: 1, flexDirection: 'row', gap: space.md, paddingVertical: space.md, paddingHorizontal: space.lg },
+  grow: { flex: 1 },
+  main: { flexGrow: 1, flexDirection: 'row', gap: space.md, paddingVertical: space.md, paddingHorizontal: space.lg },
   text: { flex: 1, gap: space.xs },
+  // The tags lie over the foot of the row's press area: a screen reader cannot reach a control inside another.
+  aboveTags: { paddingBottom: TARGET - space.lg },
+  tags: {
+    flexDirection: 'row',
+    gap: space.xs,
+    marginTop: -TARGET,
+    marginLeft: space.lg + COVER_WIDTH + space.md,
+    marginRight: space.lg,
+    minHeight: TARGET,
+    pointerEvents: 'box-none',
+  },
   trailing: { justifyContent: 'center', paddingRight: space.sm },
 }));

@@ -12,6 +12,8 @@ interface Props extends TapProps {
   icon?: IconName;
   /** Shows it as chosen, with a cross: pressing takes it away. */
   removable?: boolean;
+  /** A tag in a row: one line, shortened where there is no room. */
+  small?: boolean;
 }
 
 /** ARIA says "pressed" of a button that is on; the phones say "selected". */
@@ -19,7 +21,7 @@ export const chosenState = (chosen: boolean | undefined): object => ({
   [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: chosen,
 });
 
-export function Chip({ label, chosen, icon, removable, ...rest }: Props): ReactElement {
+export function Chip({ label, chosen, icon, removable, small, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const lit = chosen || removable;
   const ink = lit ? 'onAccent' : 'inkSoft';
@@ -28,11 +30,11 @@ export function Chip({ label, chosen, icon, removable, ...rest }: Props): ReactE
       aria-label={removable ? `Remove ${label}` : label}
       {...chosenState(chosen)}
       {...rest}
-      style={[styles.chip, rest.style]}
+      style={[styles.chip, small && styles.shrinks, rest.style]}
     >
-      <View style={[styles.pill, lit && styles.lit]}>
-        {icon && <Icon name={icon} size={15} ink={ink} />}
-        <Text kind="chip" ink={ink} style={styles.label}>
+      <View style={[styles.pill, small && styles.small, lit && styles.lit]}>
+        {icon && <Icon name={icon} size={small ? 12 : 15} ink={ink} />}
+        <Text kind={small ? 'meta' : 'chip'} numberOfLines={small ? 1 : undefined} ink={ink} style={styles.shrinks}>
           {label}
         </Text>
         {removable && <Icon name="close" size={15} ink={ink} />}
@@ -70,8 +72,9 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.idle,
   },
+  small: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.button },
   lit: { backgroundColor: colors.accent },
-  label: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0 },
   line: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },

@@ -34,5 +34,5 @@ export function Notice({ message, title, tone = 'bad', children }: Props): React
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: space.xs, padding: space.md, borderRadius: radius.button, borderLeftWidth: 4 },
+  notice: { gap: space.sm, padding: space.md, borderRadius: radius.button, borderLeftWidth: 4 },
 });

@@ -9,6 +9,7 @@ import { loanDetail, loanStatus } from '../../wording/loans';
 import { Button } from '../kit/Button';
 import { Scroll } from '../kit/Screen';
 import { Answered, Empty } from '../kit/States';
+import { LastUpdated } from '../library/LastUpdated';
 import { LendingRow } from './LendingRow';
 import { ReturnDialog } from './ReturnDialog';
 
@@ -19,7 +20,8 @@ export function CurrentLoans(): ReactElement {
   const [returning, setReturning] = useState<Loan>();
   return (
     <Scroll flush query={query}>
-      <Answered query={query}>
+      {query.data && <LastUpdated query={query} />}
+      <Answered query={query} keepsLast>
         {(loans) =>
           loans.length === 0 ? (
             <Empty icon="book-outline" title="No current loans" message="What you borrow shows here with its due date.">

@@ -1,5 +1,5 @@
 import { formatName, type Format, type Medium } from '@library/domain/formats';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Badge } from '../kit/Badge';
@@ -31,7 +31,7 @@ export function standingOf({ held, available }: Offer): { label: string; tone: '
 }
 
 /** A badge for each format that the region holds. One that cannot be had now says so in words as well as colour. */
-export function FormatBadges({ formats }: { formats: Offer[] }): ReactElement {
+export function FormatBadges({ formats, children }: { formats: Offer[]; children?: ReactNode }): ReactElement {
   const held = formats.filter((offer) => offer.held);
   return (
     <View style={styles.badges}>
@@ -47,8 +47,11 @@ export function FormatBadges({ formats }: { formats: Offer[] }): ReactElement {
           />
         );
       })}
+      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs } });
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+});

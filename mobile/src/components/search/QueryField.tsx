@@ -15,12 +15,14 @@ interface Props {
   /** Called at each pause in typing. Without it the box empties after a search, as a shortcut to Search does. */
   onType?: (query: string) => void;
   onSubmit: (query: string) => void;
+  /** Adds a Back button before the box. */
+  onBack?: () => void;
   /** Buttons between the box and the search button. */
   children?: ReactNode;
 }
 
 /** Holds its own text, so a keystroke draws only the box and an input method's half-made syllable is left alone. */
-export function QueryField({ query = '', onType, onSubmit, children }: Props): ReactElement {
+export function QueryField({ query = '', onType, onSubmit, onBack, children }: Props): ReactElement {
   const navigation = useNavigation();
   const [text, setText] = useState(query);
   const sent = useRef(query);
@@ -55,6 +57,7 @@ export function QueryField({ query = '', onType, onSubmit, children }: Props): R
   );
   return (
     <View style={styles.bar}>
+      {onBack && <IconButton icon="chevron-back" label="Back" ink="accent" onPress={onBack} style={styles.back} />}
       <Field
         label="Search"
         hideLabel
@@ -83,5 +86,6 @@ export function QueryField({ query = '', onType, onSubmit, children }: Props): R
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  back: { marginLeft: -space.md, marginRight: -space.sm },
   field: { flex: 1 },
 });

@@ -11,28 +11,22 @@ export function RecentSearches({ onChoose }: { onChoose: (q: string) => void }):
   if (recent.length === 0) return null;
   return (
     <View style={styles.recent}>
-      <View style={styles.head}>
-        <Text kind="eyebrow" ink="inkSoft" heading={2}>
-          Recent searches
-        </Text>
-        <Button look="quiet" label="Clear" aria-label="Clear recent searches" onPress={forgetSearches} />
+      <View style={styles.grow}>
+        <ChipGroup scrolls>
+          <Text kind="meta" ink="inkSoft" heading={2}>
+            Recent searches
+          </Text>
+          {recent.map((q) => (
+            <Chip key={q} icon="time-outline" label={q} onPress={() => onChoose(q)} />
+          ))}
+        </ChipGroup>
       </View>
-      <ChipGroup scrolls>
-        {recent.map((q) => (
-          <Chip key={q} icon="time-outline" label={q} onPress={() => onChoose(q)} />
-        ))}
-      </ChipGroup>
+      <Button look="quiet" label="Clear" aria-label="Clear recent searches" onPress={forgetSearches} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  recent: { paddingBottom: space.sm },
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
-  },
+  recent: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  grow: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SearchRequest } from '../../api/catalogue';
 import { useLibraryPlaces } from '../../hooks/useLibraryPlaces';
+import { useStackedSearch } from '../../hooks/useStackedSearch';
 import { useOpenWork } from '../../hooks/useOpenWork';
 import { rememberSearch, useSearchHabits } from '../../stores/searchHabits';
 import { column, space } from '../../theme';
@@ -28,9 +29,11 @@ interface Props {
 export function Results({ request, search, items, header }: Props): ReactElement {
   const grid = useSearchHabits((habits) => habits.grid);
   const width = Math.min(useWindowDimensions().width, Number(column.maxWidth));
-  const columns = grid ? Math.max(1, Math.floor(width / TILE_WIDTH)) : 1;
+  const columns = grid ? Math.max(2, Math.floor(width / TILE_WIDTH)) : 1;
+  const tileWidth = Math.floor((width - 2 * space.md) / columns);
   const { shortNameOf, inOrder } = useLibraryPlaces();
   const openWork = useOpenWork();
+  const openSearch = useStackedSearch();
   const list = useRef<FlashListRef<SearchItem>>(null);
 
   const requestKey = JSON.stringify(request);
@@ -74,7 +77,10 @@ export function Results({ request, search, items, header }: Props): ReactElement
       />
     </View>
   );
-  const Work = grid ? WorkTile : WorkRow;
+  const renderWork = ({ item }: { item: SearchItem }): ReactElement => {
+    const shared = { work: item, whereabouts: whereabouts(item), onOpen: open };
+    return grid ? <WorkTile {...shared} width={tileWidth} /> : <WorkRow {...shared} onTag={openSearch} />;
+  };
   return (
     <FlashList
       ref={list}
@@ -82,7 +88,7 @@ export function Results({ request, search, items, header }: Props): ReactElement
       data={items}
       numColumns={columns}
       keyExtractor={(work) => work.workId}
-      renderItem={({ item }) => <Work work={item} whereabouts={whereabouts(item)} onOpen={open} />}
+      renderItem={renderWork}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISSES_KEYBOARD}

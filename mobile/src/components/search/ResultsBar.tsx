@@ -13,12 +13,14 @@ import { SORT_NAMES } from './filterNames';
 
 interface Props {
   total: number;
+  /** The results on screen are still those of the search before. */
+  outdated: boolean;
   sort: Sort;
   onSort: (sort: Sort) => void;
 }
 
 /** The number of results, their order, and the switch between list and grid. */
-export function ResultsBar({ total, sort, onSort }: Props): ReactElement {
+export function ResultsBar({ total, outdated, sort, onSort }: Props): ReactElement {
   const grid = useSearchHabits((habits) => habits.grid);
   const [sorting, setSorting] = useState(false);
   useEffect(() => AccessibilityInfo.announceForAccessibility(counted(total, 'result')), [total]);
@@ -29,7 +31,7 @@ export function ResultsBar({ total, sort, onSort }: Props): ReactElement {
   return (
     <View style={styles.bar}>
       <Text role="status" kind="chip" ink="inkSoft" style={styles.grow}>
-        {counted(total, 'result')}
+        {outdated ? 'Searching…' : counted(total, 'result')}
       </Text>
       <Button
         look="quiet"

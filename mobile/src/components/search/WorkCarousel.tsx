@@ -23,13 +23,15 @@ interface Props {
   /** Numbers the works, as a chart. */
   ranked?: boolean;
   onSeeAll?: () => void;
+  /** Said in place of an empty list. Without it, nothing is drawn for one. */
+  whenEmpty?: string;
 }
 
-/** A heading over a sideways line of covers, from edge to edge. Nothing is drawn for an empty list. */
-export function WorkCarousel({ title, items, caption, ranked, onSeeAll }: Props): ReactElement | null {
+/** A heading over a sideways line of covers, from edge to edge. */
+export function WorkCarousel({ title, items, caption, ranked, onSeeAll, whenEmpty }: Props): ReactElement | null {
   const openWork = useOpenWork();
   const { page } = useColors();
-  if (items.length === 0) return null;
+  if (items.length === 0 && !whenEmpty) return null;
 
   const renderWork = ({ item, index }: { item: SearchItem; index: number }): ReactElement => {
     const held = item.formats.filter((offer) => offer.held);
@@ -70,7 +72,9 @@ export function WorkCarousel({ title, items, caption, ranked, onSeeAll }: Props)
             </Text>
           )}
         </View>
-        {onSeeAll && <Button look="quiet" label="See all" aria-label={`See all: ${title}`} onPress={onSeeAll} />}
+        {onSeeAll && items.length > 0 && (
+          <Button look="quiet" label="See all" aria-label={`See all: ${title}`} onPress={onSeeAll} />
+        )}
       </View>
       <View>
         <FlatList
@@ -78,6 +82,7 @@ export function WorkCarousel({ title, items, caption, ranked, onSeeAll }: Props)
           data={items}
           keyExtractor={(work) => work.workId}
           renderItem={renderWork}
+          ListEmptyComponent={<Text ink="inkSoft">{whenEmpty}</Text>}
           initialNumToRender={4}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.line}

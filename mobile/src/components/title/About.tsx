@@ -1,7 +1,7 @@
 import { POPULARITY_DAYS } from '@library/domain/limits';
 import type { TitleDetail } from '@library/domain/schemas/title';
 import type { ReactElement } from 'react';
-import { useOpenTab } from '../../hooks/useOpenTab';
+import { useStackedSearch } from '../../hooks/useStackedSearch';
 import { byteSize, counted } from '../../wording/counts';
 import { languageName } from '../../wording/titles';
 import { Fact, FoldingCard } from '../kit/Card';
@@ -12,7 +12,7 @@ const MOST_SUBJECTS = 12;
 
 /** The description, the series and subjects as searches, and the record's facts. */
 export function About({ title }: { title: TitleDetail }): ReactElement {
-  const openTab = useOpenTab();
+  const openSearch = useStackedSearch();
   const { description, series, subjects, eresource, loanCount30d } = title;
   const tags = [...new Set([series, ...subjects.slice(0, MOST_SUBJECTS)].filter(Boolean))];
   return (
@@ -32,7 +32,7 @@ export function About({ title }: { title: TitleDetail }): ReactElement {
                   role="link"
                   icon={tag === series ? 'layers-outline' : undefined}
                   label={tag}
-                  onPress={() => openTab('Search', { q: tag })}
+                  onPress={() => openSearch({ q: tag })}
                 />
               ))}
             </ChipGroup>

@@ -35,14 +35,7 @@ export function FormatSwitch({ title, onChoose }: Props): ReactElement {
   const tiles = [...new Set(title.editions.map(nameOf))].map((name) =>
     candidates.find((edition) => nameOf(edition) === name)!,
   );
-  if (tiles.length <= 1)
-    return (
-      <Badge
-        label={`${nameOf(title)} · ${standingOf(title).label}`}
-        tone={standingOf(title).tone}
-        icon={formatIcon(title)}
-      />
-    );
+  if (tiles.length <= 1) return <Badge label={nameOf(title)} icon={formatIcon(title)} />;
   return (
     <View role="group" aria-label="Formats" style={styles.tiles}>
       {tiles.map((edition) => {
@@ -104,9 +97,10 @@ const useStyles = themedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 88,
+    minWidth: 68,
     alignItems: 'center',
-    padding: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.panel,
     borderWidth: 1.5,
     borderColor: colors.line,
