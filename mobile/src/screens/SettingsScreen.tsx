@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { PasskeyRow } from '../components/account/PasskeyRow';
 import { Screen, Scroll } from '../components/kit/Screen';
 import { SwitchRow } from '../components/kit/SwitchRow';
 import { Text } from '../components/kit/Text';
+import { CardLockRow } from '../components/lending/CardLockRow';
 import { AppearancePicker } from '../components/settings/AppearancePicker';
 import { ReminderPrompt } from '../components/settings/ReminderPrompt';
 import { SignOutRow } from '../components/settings/SignOutRow';
 import { StorageRows } from '../components/settings/StorageRows';
+import { useMember } from '../hooks/useMember';
 import { REMINDER_DAYS } from '../stores/reminderRules';
 import { setReminder, useReminders } from '../stores/reminders';
 import { space } from '../theme';
@@ -25,6 +28,7 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 
 export default function SettingsScreen(): ReactElement {
   const { daysAhead } = useReminders();
+  const member = useMember();
   return (
     <Screen title="Settings">
       <Scroll>
@@ -52,6 +56,8 @@ export default function SettingsScreen(): ReactElement {
           <StorageRows />
         </Group>
         <Group title="Account">
+          <PasskeyRow />
+          {member && <CardLockRow />}
           <SignOutRow />
         </Group>
       </Scroll>

@@ -9,8 +9,8 @@ import { Notice } from '../components/kit/Notice';
 import { Screen, Scroll } from '../components/kit/Screen';
 import { Empty } from '../components/kit/States';
 import { Text } from '../components/kit/Text';
+import { ReturnDialog } from '../components/lending/ReturnDialog';
 import { ReminderPrompt } from '../components/settings/ReminderPrompt';
-import { ReturnDialog } from '../components/shelf/ReturnDialog';
 import { ShelfCard } from '../components/shelf/ShelfCard';
 import { useMember } from '../hooks/useMember';
 import { useNow } from '../hooks/useNow';
@@ -45,7 +45,13 @@ function Items({ items }: { items: ShelfItem[] }): ReactElement {
         ))}
       </View>
       <ReminderPrompt onlyToAsk />
-      {returning && <ReturnDialog item={returning} onClose={() => setReturningId(undefined)} />}
+      {returning && (
+        <ReturnDialog
+          loanId={returning.loanId}
+          title={returning.title.title}
+          onClose={() => setReturningId(undefined)}
+        />
+      )}
     </>
   );
 }
