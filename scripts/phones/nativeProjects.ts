@@ -81,6 +81,7 @@ async function checkAndroid(app: string, isRelease: boolean): Promise<void> {
       ['<include domain="sharedpref"'],
     );
   assert.match(manifest, /android:foregroundServiceType="mediaPlayback"/);
+  assert.match(manifest, /"firebase_messaging_auto_init_enabled" android:value="false"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
   assert.equal(manifest.includes(MAPS_KEY), isRelease, 'The Maps key');
   assert.equal(manifest.includes(`android:host="${HOST}"`), isRelease, 'App links');

@@ -33,7 +33,7 @@ export const spaceNeeded = ({ size, unpackedSize }: Transfer['expected']): numbe
 
 export const freeSpace = async (): Promise<number> => Paths.availableDiskSpace;
 
-/** Downloads, checks and unpacks a book beside its place, then renames it into place. */
+/** Downloads, checks and unpacks a book beside its place, then moves it into place. */
 export async function saveBook({ localPath, url, headers, expected, signal, onProgress }: Transfer): Promise<void> {
   shelf().create({ idempotent: true });
   const archive = new File(shelf(), `${localPath}.zip`);
@@ -48,7 +48,8 @@ export async function saveBook({ localPath, url, headers, expected, signal, onPr
     if (archive.size !== expected.size || (expected.size <= MOST_BYTES_HASHED && archive.md5 !== expected.md5))
       throw damagedDownload();
     await unzip(plainPath(archive), plainPath(unpacked()));
-    unpacked().rename(localPath);
+    // On Android 7, `rename` would leave the folder's contents behind.
+    await unpacked().move(new Directory(shelf(), localPath));
   } finally {
     discard(archive, unpacked());
   }

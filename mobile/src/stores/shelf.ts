@@ -8,11 +8,23 @@ export interface ShelfState {
   clock: LoanClock;
 }
 
+/** The downloads that this copy of the app is running, by loan. */
+export const running = new Map<string, { localPath: string; stop: AbortController }>();
+
+/** Another browser tab may save the shelf without knowing of a download that has just begun in this one. */
+function withOwnDownloads(saved: unknown, own: ShelfState): ShelfState {
+  const { items, clock } = (saved as ShelfState | undefined) ?? own;
+  const ownItem = ({ loanId }: ShelfItem): ShelfItem | undefined =>
+    own.items.find((item) => item.loanId === loanId && running.has(loanId));
+  return { clock, items: items.map((item) => ownItem(item) ?? item) };
+}
+
 export const useShelf = create<ShelfState>()(
   persist((): ShelfState => ({ items: [], clock: { latest: 0, correction: 0 } }), {
     name: 'shelf',
     version: 1,
     storage: createJSONStorage(() => keyValue),
+    merge: withOwnDownloads,
     skipHydration: true,
   }),
 );

@@ -7,7 +7,7 @@ import { deleteBooksExcept, freeSpace, saveBook, saveCover, spaceNeeded } from '
 import { StorageFailure } from '../device/bookFileTypes';
 import { byteSize } from '../wording/counts';
 import { useSession } from './session';
-import { changedHere, changeItem, changeShelf, shelfItem, shelfItems } from './shelf';
+import { changedHere, changeItem, changeShelf, running, shelfItem, shelfItems } from './shelf';
 import { afterFailure, hasFile, isUnderway, itemFor, wantedPath, withoutCopy, type ShelfItem } from './shelfRules';
 
 /** Two, so that a long audiobook does not keep an e-book waiting. */
@@ -16,8 +16,6 @@ const MOST_SILENT_SECONDS = 15;
 
 /** How much of each running download has arrived, in whole percent, by loan. */
 export const useDownloadProgress = create<Record<string, number>>(() => ({}));
-
-const running = new Map<string, { localPath: string; stop: AbortController }>();
 
 async function requireSpace({ file }: ShelfItem): Promise<void> {
   const [needed, free] = [spaceNeeded(file), await freeSpace()];

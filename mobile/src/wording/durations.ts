@@ -1,3 +1,6 @@
+import { DAY_MS, HOUR_MS } from '@library/domain/limits';
+import { counted } from './counts';
+
 const twoDigits = (part: number): string => String(part).padStart(2, '0');
 
 /** "0:07", "12:30", "1:02:09". */
@@ -7,9 +10,8 @@ export function clockTime(seconds: number): string {
   return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(whole % 60)}`;
 }
 
-/** "40 s", "12 min", "3 h 5 min". */
-export function roughLength(seconds: number): string {
-  if (seconds < 59.5) return `${Math.round(seconds)} s`;
-  const minutes = Math.round(seconds / 60);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+/** "14 days left", "5 hours left". */
+export function timeLeft(ms: number): string {
+  if (ms < HOUR_MS) return 'Under an hour left';
+  return `${ms < DAY_MS ? counted(Math.floor(ms / HOUR_MS), 'hour') : counted(Math.round(ms / DAY_MS), 'day')} left`;
 }

@@ -1,9 +1,11 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { indexAt, useListening, usePlayback, type OpenAudiobook } from '../../stores/listening';
+import { indexAt, SKIP_SECONDS, useListening, usePlayback, type OpenAudiobook } from '../../stores/listening';
 import { TARGET, useColors } from '../../theme';
-import { clockTime, roughLength } from '../../wording/durations';
+import { clockTime } from '../../wording/durations';
+import { readingTime } from '../../wording/reading';
+import { sliderKeys } from '../kit/sliderKeys';
 import { Text } from '../kit/Text';
 
 /** The current chapter, the place in it, and the time that the book will take at this speed. */
@@ -22,9 +24,14 @@ export function Scrubber({ book }: { book: OpenAudiobook }): ReactElement {
       </Text>
       <Slider
         aria-label="Place in the chapter"
+        aria-valuemin={0}
+        aria-valuemax={Math.round(chapter.duration)}
+        aria-valuenow={Math.round(seconds)}
+        aria-valuetext={`${clockTime(seconds)} of ${clockTime(chapter.duration)}`}
         maximumValue={chapter.duration}
         value={seconds}
         tapToSeek
+        {...sliderKeys((direction) => book.seek(position + direction * SKIP_SECONDS))}
         onSlidingStart={setDragged}
         onValueChange={(value) => dragged !== undefined && setDragged(value)}
         onSlidingComplete={(value) => {
@@ -41,7 +48,7 @@ export function Scrubber({ book }: { book: OpenAudiobook }): ReactElement {
           {clockTime(seconds)}
         </Text>
         <Text kind="meta" ink="inkSoft">
-          {position < duration ? `${roughLength((duration - position) / speed)} left in the book` : 'Finished'}
+          {position < duration ? `${readingTime((duration - position) / speed / 60)} left in the book` : 'Finished'}
         </Text>
         <Text kind="meta" ink="inkSoft" style={styles.figures}>
           −{clockTime(chapter.duration - seconds)}

@@ -1,4 +1,5 @@
 import { formatName } from '@library/domain/formats';
+import { DAY_MS } from '@library/domain/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,7 +10,7 @@ import { usePlayback } from '../../stores/listening';
 import { cancelDownload, startDownload } from '../../stores/shelfDownloads';
 import { isOutdated, isReadable, isUnderway, type ShelfItem } from '../../stores/shelfRules';
 import { radius, space, themedStyles } from '../../theme';
-import { timeLeft } from '../../wording/loans';
+import { timeLeft } from '../../wording/durations';
 import { Badge } from '../kit/Badge';
 import { BookRow } from '../kit/BookRow';
 import { Button } from '../kit/Button';
@@ -18,6 +19,9 @@ import { Text } from '../kit/Text';
 import { DownloadStatus } from './DownloadStatus';
 import { ProgressBar } from './ProgressBar';
 import { SwipeAway } from './SwipeAway';
+
+/** From here on the days left, rounded, are three or fewer. */
+const ENDING_SOON_MS = 3.5 * DAY_MS;
 
 function MainAction({ item, onOpen }: { item: ShelfItem; onOpen: () => void }): ReactElement {
   const navigation = useNavigation();
@@ -48,6 +52,7 @@ export function ShelfCard({ item, now, onReturn }: Props): ReactElement {
   const { loanId, title, titleId, problem } = item;
   const isAudio = title.format === 'audiobook';
   const percent = usePercentDone(item);
+  const left = Date.parse(item.expiresAt) - now;
   const open = (): void => navigation.navigate(isAudio ? 'Player' : 'Reader', { titleId });
   const askToReturn = useCallback(() => onReturn(loanId), [onReturn, loanId]);
   return (
@@ -56,7 +61,7 @@ export function ShelfCard({ item, now, onReturn }: Props): ReactElement {
         <View style={styles.card}>
           <BookRow book={title} localCoverUri={useSavedCover(item)} onPress={open}>
             <View style={styles.badges}>
-              <Badge {...timeLeft(item.expiresAt, now)} icon="time-outline" />
+              <Badge label={timeLeft(left)} tone={left < ENDING_SOON_MS ? 'caution' : 'good'} icon="time-outline" />
               <Badge label={formatName(title.format)} />
             </View>
             <View style={styles.progress}>
