@@ -1,6 +1,14 @@
 /** Why something was refused. The HTTP layer maps each kind to a status; the command line prints the message. */
 export type RefusalKind =
-  'unauthenticated' | 'forbidden' | 'not_found' | 'conflict' | 'too_large' | 'invalid' | 'throttled' | 'no_space';
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'not_found'
+  | 'conflict'
+  | 'too_large'
+  | 'invalid'
+  | 'throttled'
+  | 'no_space'
+  | 'unavailable';
 
 /** An expected "no". Its message is written for the person who asked; `details` join it in the answer. */
 export class Refusal extends Error {

@@ -7,8 +7,10 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { enforceAccess } from './http/access';
 import { publishDocs } from './http/docs';
 import { answerErrors } from './http/errors';
+import { LOGGER } from './http/logging';
 import { servePages } from './http/pages';
 import { limitRate } from './http/rateLimit';
+import { closeConnectionsOnStop } from './http/shutdown';
 import { repeatWhileServing } from './http/timers';
 import { accountRoutes } from './routes/accounts';
 import { catalogueRoutes } from './routes/catalogue';
@@ -34,7 +36,7 @@ const MAX_JSON_BYTES = 2 ** 20;
 export async function buildApp(region: Region, extend?: (app: FastifyInstance) => void): Promise<FastifyInstance> {
   const { trustedProxies } = region.settings;
   const app = Fastify({
-    logger: { level: 'warn', stream: process.stderr },
+    logger: LOGGER,
     trustProxy: trustedProxies.length ? trustedProxies : false,
     bodyLimit: MAX_JSON_BYTES,
     // A large region's search index takes longer to load than Fastify's default allows.
@@ -43,6 +45,7 @@ export async function buildApp(region: Region, extend?: (app: FastifyInstance) =
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
+  closeConnectionsOnStop(app);
   // Members send a bearer token and other origins are never allowed cookies, so any origin may call.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],

@@ -1,5 +1,6 @@
 import { invalid, notFound, Refusal, type RefusalKind } from '@library/domain/errors';
 import type { FastifyError, FastifyInstance } from 'fastify';
+import { DatabaseAway } from '../db/postgres';
 
 const STATUS: Record<RefusalKind, number> = {
   unauthenticated: 401,
@@ -10,12 +11,15 @@ const STATUS: Record<RefusalKind, number> = {
   invalid: 422,
   throttled: 429,
   no_space: 507,
+  unavailable: 503,
 };
 
 /** PostgreSQL's codes for text that it cannot store, which is text with a NUL character. */
 const UNSTORABLE_TEXT = ['22021', '22P05'];
 
 function asRefusal(error: FastifyError): Refusal | undefined {
+  if (error instanceof DatabaseAway)
+    return new Refusal(error.kind, error.code, 'The service is unavailable for a moment. Please try again shortly.');
   if (error instanceof Refusal) return error;
   if (error.validationContext === 'params') return notFound('That record');
   if (error.validation) {
@@ -42,6 +46,7 @@ export function answerErrors(app: FastifyInstance): void {
     reply.type('application/json');
     const refusal = asRefusal(error);
     if (refusal) {
+      if (refusal.kind === 'no_space') request.log.error({ err: error }, 'the disk is full');
       return reply
         .code(STATUS[refusal.kind])
         .send({ ...refusal.details, code: refusal.code, message: refusal.message });
@@ -51,8 +56,8 @@ export function answerErrors(app: FastifyInstance): void {
         .code(error.statusCode)
         .send({ code: error.statusCode === 413 ? 'too_large' : 'bad_request', message: error.message });
     }
-    // The route's pattern and the stack only: an address or a database detail can hold a search or a member's data.
-    request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack }, 'request failed');
+    // The route's pattern only: an address can hold a search or a title.
+    request.log.error({ route: request.routeOptions.url, err: error }, 'request failed');
     return reply
       .code(500)
       .send({ code: 'server_error', message: 'Something went wrong on our side. Please try again.' });

@@ -4,9 +4,15 @@ import type { FastifyInstance } from 'fastify';
 export function repeatWhileServing(app: FastifyInstance, intervalMs: number, job: () => Promise<unknown>): void {
   let timer: NodeJS.Timeout | undefined;
   let running: Promise<unknown> | undefined;
+  // A run of failures, as while the database is down, is logged once.
+  let failing = false;
   const run = (): void => {
     running ??= job()
-      .catch((error: Error) => app.log.error({ stack: error.stack }, 'timed job failed'))
+      .then(() => (failing = false))
+      .catch((error: Error) => {
+        if (!failing) app.log.error({ err: error }, 'timed job failed');
+        failing = true;
+      })
       .finally(() => (running = undefined));
   };
   app.addHook('onReady', async () => {

@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { PREPARED } from '../db/prepared';
 import type { Db } from '../db/tables';
 
 /** Counts for the `eresources` row that a query calls `e`. They follow from the records and `now`, never from a timer. */
@@ -29,5 +30,6 @@ export function findLicenceStock(db: Db, titleId: string, now: Date): Promise<Li
     .selectFrom('eresources as e')
     .select(['licences', activeLoans.as('activeLoans'), free.as('free')])
     .where('titleId', '=', titleId)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }

@@ -1,4 +1,5 @@
 import type { StaffAccount } from '@library/domain/schemas/staff';
+import { PREPARED } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import { MEMBER_COLUMNS, type MemberRow } from './members';
 import { selectStaffAccounts } from './staff';
@@ -24,6 +25,7 @@ export function findSessionMember(db: Db, tokenDigest: string, now: Date): Promi
     .select(MEMBER_COLUMNS)
     .where('tokenDigest', '=', tokenDigest)
     .where('expiresAt', '>', now)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 
@@ -36,6 +38,7 @@ export function findSessionStaff(db: Db, tokenDigest: string, now: Date): Promis
     .innerJoin('staffSessions', 'staffId', 'staff.id')
     .where('tokenDigest', '=', tokenDigest)
     .where('expiresAt', '>', now)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 

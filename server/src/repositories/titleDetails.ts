@@ -1,5 +1,6 @@
 import type { Holding, Title, TitleDetail } from '@library/domain/schemas/title';
 import { sql } from 'kysely';
+import { PREPARED } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { licenceCounts } from './licences';
 import { recentLoans } from './popularity';
@@ -29,7 +30,7 @@ export async function editionsBeside(db: Db, titleId: string, now: Date): Promis
     left join eresources e on e.title_id = t.id
     cross join lateral ${recentLoans(now)} recent
     where t.work_id = (select work_id from titles where id = ${titleId}) and not t.withdrawn
-    order by t.year desc nulls last, t.id`.execute(db);
+    order by t.year desc nulls last, t.id ${PREPARED}`.execute(db);
   return rows;
 }
 
@@ -50,6 +51,6 @@ export async function queueFor(db: Db, titleId: string, now: Date): Promise<Queu
       to_json(array(select date_part('epoch', due_at) * 1000 from loans
         where title_id = ${titleId} and kind = 'eresource' and returned_at is null and due_at > ${now})) as loan_ends
     from reservations r join members m on m.id = r.member_id
-    where r.title_id = ${titleId} and r.state in ('waiting', 'ready')`.execute(db);
+    where r.title_id = ${titleId} and r.state in ('waiting', 'ready') ${PREPARED}`.execute(db);
   return rows[0]!;
 }

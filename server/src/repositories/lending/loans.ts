@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@library/domain/limits';
 import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
+import { PREPARED } from '../../db/prepared';
 import type { Db, Tables } from '../../db/tables';
 import { BRIEF_COLUMNS, type BriefColumns } from './titleBrief';
 
@@ -26,7 +27,8 @@ const detailed = (db: Db) =>
     .leftJoin('eresources as e', 'e.titleId', 'l.titleId')
     .selectAll('l')
     .select([...BRIEF_COLUMNS, 'b.name as libraryName', 'e.fileSize', 'e.unpackedSize', 'e.fileMd5'])
-    .select(sql<string | null>`coalesce(b.time_zone, (select time_zone from region))`.as('timeZone'));
+    .select(sql<string | null>`coalesce(b.time_zone, (select time_zone from region))`.as('timeZone'))
+    .modifyEnd(PREPARED);
 
 export function findLoan(db: Db, id: string): Promise<LoanDetails | undefined> {
   return detailed(db).where('l.id', '=', id).executeTakeFirst();

@@ -1,4 +1,5 @@
 import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
+import { PREPARED } from '../../db/prepared';
 import type { Db, Tables } from '../../db/tables';
 import { licenceCounts } from '../licences';
 import { BRIEF_COLUMNS, type BriefColumns } from './titleBrief';
@@ -29,7 +30,8 @@ const detailed = (db: Db) =>
     .select(
       sql<number>`case when r.state = 'waiting' then (select count(*)::int from reservations q
         where q.title_id = r.title_id and q.state = 'waiting' and q.id <= r.id) else 0 end`.as('position'),
-    );
+    )
+    .modifyEnd(PREPARED);
 
 export function findReservation(db: Db, id: string): Promise<ReservationDetails | undefined> {
   return detailed(db).where('r.id', '=', id).executeTakeFirst();
@@ -52,6 +54,7 @@ export function listOpenReservations(db: Db, memberId: string): Promise<Reservat
     .where('memberId', '=', memberId)
     .where(IS_OPEN)
     .orderBy('titleId')
+    .modifyEnd(PREPARED)
     .execute();
 }
 
@@ -63,6 +66,7 @@ export function listReady(db: Db, titleId: string): Promise<ReservationRow[]> {
     .where('titleId', '=', titleId)
     .where(sql<boolean>`state = 'ready'`)
     .orderBy('id')
+    .modifyEnd(PREPARED)
     .execute();
 }
 

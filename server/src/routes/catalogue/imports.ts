@@ -15,7 +15,7 @@ const tags = ['Staff: imports'];
 const one = { tags, params: idParams, response: { 200: schemas.importJobSchema } };
 
 export const importRoutes: Routes = async (app, { region }) => {
-  const runner = await JobRunner.open(region, (error) => app.log.error({ stack: error.stack }, 'import failed'));
+  const runner = await JobRunner.open(region, (error) => app.log.error({ err: error }, 'import failed'));
   app.addHook('onClose', () => runner.close());
   repeatWhileServing(app, MINUTE_MS, () => jobs.discardOldFiles(region));
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Routes } from '../../http/types';
 import { issueCardToken } from '../../services/lending/card';
 import { borrow, currentLoans, loanHistory, returnEarly } from '../../services/lending/loans';
+import { inTitleTurn } from './titleTurn';
 
 const tags = ['Loans'];
 const config = { access: 'member' } as const;
@@ -22,7 +23,8 @@ export const loanRoutes: Routes = async (app, { region }) => {
         response: { 201: loanSchema },
       },
     },
-    async ({ member, body }, reply) => reply.code(201).send(await borrow(region, member.id, body.titleId)),
+    async ({ member, body }, reply) =>
+      reply.code(201).send(await inTitleTurn(body.titleId, () => borrow(region, member.id, body.titleId))),
   );
 
   app.post(

@@ -2,6 +2,7 @@ import { idParams, listOf } from '@library/domain/schemas/common';
 import { reservationDraftSchema, reservationSchema } from '@library/domain/schemas/reservation';
 import type { Routes } from '../../http/types';
 import { cancelReservation, ownReservations, reserve } from '../../services/lending/reservations';
+import { inTitleTurn } from './titleTurn';
 
 const tags = ['Reservations'];
 const config = { access: 'member' } as const;
@@ -19,7 +20,8 @@ export const reservationRoutes: Routes = async (app, { region }) => {
         response: { 201: reservationSchema },
       },
     },
-    async ({ member, body }, reply) => reply.code(201).send(await reserve(region, member.id, body)),
+    async ({ member, body }, reply) =>
+      reply.code(201).send(await inTitleTurn(body.titleId, () => reserve(region, member.id, body))),
   );
 
   app.delete(

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@library/domain/limits';
 import { countAttempts, deleteAttempts, insertAttempt, type Attempt } from '../../repositories/attempts';
 import { takeWritingTurn } from '../../repositories/importLock';
 import { passwordMatches, tokenDigest } from '../../system/secrets';
+import { inTurn } from '../../system/turns';
 import { inTransaction, type Region } from '../region';
 
 /**
@@ -29,17 +30,6 @@ export interface Claim {
 
 const accountKey = (kind: Claim['kind'], id: string): string => tokenDigest(`${kind} ${id}`);
 
-const turns = new Map<string, Promise<unknown>>();
-
-/** An attempt counts as failed until it is checked, so a burst of right passwords must not be checked all at once. */
-function inTurn<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
-  const turn: Promise<Result> = (turns.get(key) ?? Promise.resolve())
-    .then(work, work)
-    .finally(() => turns.get(key) === turn && turns.delete(key));
-  turns.set(key, turn);
-  return turn;
-}
-
 function recordOrRefuse(outer: Region, attempt: Attempt): Promise<void> {
   return inTransaction(outer, async ({ db, now }) => {
     await takeWritingTurn(db, `attempts on ${attempt.account}`);
@@ -59,6 +49,7 @@ function recordOrRefuse(outer: Region, attempt: Attempt): Promise<void> {
 /** Whether the password is right. Call it outside any transaction, whose rollback would forget the attempt. */
 export function checkPassword(region: Region, { kind, name, holder, password, address }: Claim): Promise<boolean> {
   const account = accountKey(kind, holder?.id ?? `named ${name.toLowerCase()}`);
+  // An attempt counts as failed until it is checked, so a burst of right passwords must not be checked all at once.
   return inTurn(account, async () => {
     const expiresAt = new Date(region.now().getTime() + THROTTLE.minutes * MINUTE_MS);
     const attempt = { account, address: tokenDigest(address), expiresAt };
