@@ -67,13 +67,16 @@ export async function pageTitleIds(
   db: Db,
   { q, format, page }: EResourceQuery,
 ): Promise<{ ids: string[]; total: number }> {
-  let matching = withTitles(db);
-  if (format) matching = matching.where('t.format', '=', format);
-  for (const word of q.split(/\s+/).filter(Boolean)) {
-    matching = matching.where(
-      sql<boolean>`strpos(lower(concat_ws(' ', t.title, t.author, t.isbn)), lower(${word})) > 0`,
-    );
-  }
+  // Both conditions are spelled as the indexes on electronic titles are.
+  let titles = db
+    .selectFrom('titles')
+    .select('id')
+    .where(sql<boolean>`format <> 'print'`);
+  if (format) titles = titles.where('format', '=', format);
+  if (q) titles = titles.where(sql<boolean>`title_words(title, author, isbn) @@ every_word(${q}, ':*')`);
+  const matching = db
+    .selectFrom('eresources as e')
+    .$if(Boolean(q || format), (all) => all.where('e.titleId', 'in', titles));
   const [rows, { total }] = await Promise.all([
     matching
       .select('e.titleId')

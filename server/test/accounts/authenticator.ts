@@ -1,8 +1,8 @@
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
-const sha256 = (data) => createHash('sha256').update(data).digest();
-const encoded = (data) => Buffer.from(data).toString('base64url');
+const sha256 = (data: string | Uint8Array) => createHash('sha256').update(data).digest();
+const encoded = (data: string | Uint8Array) => Buffer.from(data).toString('base64url');
 const [PRESENT, VERIFIED, HAS_KEY] = [0x01, 0x04, 0x40];
 
 /** A phone's authenticator in software, holding one Ed25519 passkey. Like a phone's, it does not count its uses. */
@@ -10,9 +10,9 @@ export function makeAuthenticator(site: string, origin: string) {
   const { publicKey, privateKey } = generateKeyPairSync('ed25519');
   const id = randomBytes(16);
   const credential = { id: encoded(id), rawId: encoded(id), type: 'public-key' };
-  const head = (flags) => Buffer.concat([sha256(site), Buffer.of(flags, 0, 0, 0, 0)]);
+  const head = (flags: number) => Buffer.concat([sha256(site), Buffer.of(flags, 0, 0, 0, 0)]);
   return {
-    create({ challenge }) {
+    create({ challenge }: { challenge: string }) {
       const x = Buffer.from(publicKey.export({ format: 'jwk' }).x!, 'base64url');
       const key = isoCBOR.encode(
         new Map<number, number | Uint8Array>([
@@ -31,7 +31,7 @@ export function makeAuthenticator(site: string, origin: string) {
       const clientDataJSON = encoded(JSON.stringify({ type: 'webauthn.create', challenge, origin }));
       return { ...credential, response: { clientDataJSON, attestationObject: encoded(isoCBOR.encode(attestation)) } };
     },
-    get({ challenge }, { from = origin, unlocked = true } = {}) {
+    get({ challenge }: { challenge: string }, { from = origin, unlocked = true } = {}) {
       const clientData = JSON.stringify({ type: 'webauthn.get', challenge, origin: from });
       const data = head(unlocked ? PRESENT | VERIFIED : PRESENT);
       const signature = encoded(sign(null, Buffer.concat([data, sha256(clientData)]), privateKey));

@@ -65,4 +65,10 @@ create table purchase_requests (
 );
 create index purchase_requests_member on purchase_requests (member_id, created_at);
 create index purchase_requests_queue on purchase_requests (state, id);
+
+-- For the console's list of e-resources.
+create function title_words(title text, author text, isbn text) returns tsvector language sql immutable parallel safe
+  cost 1000 return array_to_tsvector(name_words(left(title, 220) || ' ' || left(author, 220) || ' ' || coalesce(isbn, '')));
+create index titles_electronic on titles (id) include (format) where format <> 'print';
+create index titles_electronic_words on titles using gin (title_words(title, author, isbn)) where format <> 'print';
 `;

@@ -30,10 +30,21 @@ const TASKS: Record<DeskList, (scope: LibraryScope) => RawBuilder<unknown>> = {
     from copies_to_clear where ${atLibraries('library_id', scope)}`,
 };
 
+/** As many of a title's line are paired as the best-stocked library has copies. Most lines have one member. */
+const countToFetch = (scope: LibraryScope): RawBuilder<{ total: number }> => {
+  const shelf = sql`from copies where title_id = line.title_id and state = 'on_shelf' and ${atLibraries('library_id', scope)}`;
+  return sql`
+    select coalesce(sum(case when waiting = 1 then (select 1 ${shelf} limit 1)
+      else (select least(waiting, count(*)) ${shelf} group by library_id order by 1 desc limit 1) end), 0)::int as total
+    from (select r.title_id, count(*) as waiting from reservations r
+      where ${IS_IN_LINE} and r.pickup_library_id is not null group by r.title_id order by r.title_id) line`;
+};
+
 export async function countTasks(db: Db, list: DeskList, scope: LibraryScope): Promise<number> {
-  const counted = sql<{
-    total: number;
-  }>`select count(distinct task_id)::int as total from (${TASKS[list](scope)}) task`;
+  const counted =
+    list === 'to-fetch'
+      ? countToFetch(scope)
+      : sql<{ total: number }>`select count(*)::int as total from (${TASKS[list](scope)}) task`;
   return (await counted.execute(db)).rows[0]!.total;
 }
 
