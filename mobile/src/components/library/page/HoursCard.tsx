@@ -52,7 +52,7 @@ function Day({ day, isToday }: { day: ScheduleDay; isToday: boolean }): ReactEle
 export function HoursCard({ library, today }: { library: LibraryDetail; today: string }): ReactElement | null {
   const styles = useStyles();
   const { hours, closedDays, seasons, outlook, schedule } = library;
-  if (hours === HOURS_NOT_LISTED) return null;
+  if (hours === HOURS_NOT_LISTED && !closedDays.length) return null;
   const week = outlook ? schedule.filter(({ date }) => today <= date && date < addDays(today, 7)) : [];
   const hasSelfService = week.some(({ periods }) => periods.some(({ selfService }) => selfService));
   return (
