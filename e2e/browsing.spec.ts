@@ -84,3 +84,11 @@ test('due dates can still be read with no connection', async ({ page, region, st
   await expect(shown(page, /Last updated/)).toBeVisible();
   await expect(link(page, /Romola.*Due/)).toBeVisible();
 });
+
+test('sign-in says why it is asked for again', async ({ page, region }) => {
+  await signIn(page, (await addMember(region)).memberNo);
+  await page.goto('about:blank');
+  await region.db.deleteFrom('memberSessions').execute();
+  await page.goto('/app/');
+  await expect(shown(page, 'Your session has ended.')).toBeVisible();
+});

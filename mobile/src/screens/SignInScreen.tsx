@@ -13,7 +13,7 @@ import { Text } from '../components/kit/Text';
 import { passkeysWork } from '../device/passkeys';
 import { useGoBack } from '../hooks/useGoBack';
 import { useRegion } from '../hooks/useRegion';
-import { beginSession } from '../stores/session';
+import { beginSession, useSession } from '../stores/session';
 import { radius, space, themedStyles } from '../theme';
 
 type Proof = () => Promise<Session | null>;
@@ -22,6 +22,7 @@ export default function SignInScreen(): ReactElement {
   const styles = useStyles();
   const goBack = useGoBack();
   const region = useRegion();
+  const lapsed = useSession(({ member, token }) => member !== null && token === null);
   const attempt = useMutation({
     mutationFn: (prove: Proof) => prove(),
     onSuccess: (session) => session && beginSession(session),
@@ -43,7 +44,9 @@ export default function SignInScreen(): ReactElement {
               {region?.name ?? 'Your library'}
             </Text>
             <Text ink="inkSoft" centered>
-              Borrow, reserve and read with your library card.
+              {lapsed
+                ? 'Your session has ended. Please sign in again.'
+                : 'Borrow, reserve and read with your library card.'}
             </Text>
           </View>
           <Card>

@@ -10,6 +10,8 @@ import { Text } from '../kit/Text';
 
 const WIDEST_BAR = 2;
 const BAR_HEIGHT = 104;
+/** A name of more letters is set smaller, to keep the barcode in view. */
+const LONG_NAME = 24;
 
 /** The width of the thinnest bar. It is a whole number of pixels, since scanners misread bars with blurred edges. */
 function barWidth(token: string, room: number): number {
@@ -34,7 +36,7 @@ export function CardFace({ member, token }: { member: Member; token: string }): 
           </Text>
         </View>
         <View>
-          <Text kind="page" style={styles.name}>
+          <Text kind={member.name.length > LONG_NAME ? 'section' : 'page'} style={styles.name}>
             {member.name}
           </Text>
           <Text kind="lead" style={styles.foil}>

@@ -38,7 +38,14 @@ export const WorkRow = memo(function WorkRow({
         <Chip small role="link" icon="person-outline" label={author} onPress={() => onTag({ q: author })} />
       )}
       {Boolean(category) && (
-        <Chip small role="link" icon="pricetag-outline" label={category} onPress={() => onTag({ category })} />
+        <Chip
+          small
+          role="link"
+          icon="pricetag-outline"
+          label={category}
+          onPress={() => onTag({ category })}
+          style={styles.category}
+        />
       )}
     </>
   );
@@ -97,6 +104,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: colors.shadow,
   },
+  category: { flexShrink: 0, maxWidth: '45%' },
   year: { marginLeft: space.xs },
   cover: { alignItems: 'center', marginBottom: space.xs },
 }));

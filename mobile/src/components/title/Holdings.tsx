@@ -56,10 +56,11 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: space.sm,
     paddingVertical: space.sm,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  place: { flexGrow: 1, flexBasis: 150 },
+  place: { flexGrow: 1, flexBasis: 110 },
 }));
