@@ -1,15 +1,15 @@
-import { parentPort } from 'node:worker_threads';
+import { parentPort, workerData } from 'node:worker_threads';
 import type { TitleRowsJson } from '../repositories/searchRows';
-import { IndexBuilder } from './builder';
+import { BUILDERS, type Half } from './build/halves';
 
 function buffersIn(part: unknown): ArrayBuffer[] {
   if (ArrayBuffer.isView(part)) return [part.buffer as ArrayBuffer];
   return typeof part === 'object' && part ? Object.values(part).flatMap(buffersIn) : [];
 }
 
-const builder = new IndexBuilder();
+const builder = new BUILDERS[workerData as Half]();
 
-/** Answers each message in turn: rows with null, and the closing null with the index. */
+/** Answers each message in turn: rows with null, and the closing null with its half of the index. */
 parentPort!.on('message', (rows: TitleRowsJson | null) => {
   const data = rows === null ? builder.finish() : (builder.add(rows), null);
   parentPort!.postMessage(data, buffersIn(data));

@@ -38,6 +38,9 @@ const isFree = (title: TitleRow): boolean => Boolean(title.free) || title.shelve
 const kindOf = (title: TitleRow): number =>
   FORMATS.indexOf(title.format) * MEDIUMS.length + MEDIUMS.indexOf(title.medium);
 
+const loansOf = (titles: TitleRow[]): number => titles.reduce((sum, row) => sum + row.loans, 0);
+export const weightOf = (titles: TitleRow[]): number => loansOf(titles) * 2 + (titles.some(isHeld) ? 1 : 0);
+
 /** The edition that a member would most want opened comes first. */
 const byAppeal = (one: TitleRow, other: TitleRow): number =>
   +isHeld(other) - +isHeld(one) || +isFree(other) - +isFree(one) || other.loans - one.loans || one.id - other.id;
@@ -98,7 +101,6 @@ function workOf(titles: TitleRow[]): Work {
     (latest, row) => (row.year !== null && row.year > (latest ?? -Infinity) ? row.year : latest),
     null as number | null,
   );
-  const loans = titles.reduce((sum, row) => sum + row.loans, 0);
   const [category = '', cover = null] = [first('category'), first('cover')];
   // The subtitle of a few editions among many, such as "with notes", is not the work's.
   const subtitle = titles.filter((row) => row.subtitle).length * 2 >= titles.length ? first('subtitle')! : '';
@@ -106,20 +108,22 @@ function workOf(titles: TitleRow[]): Work {
   return {
     id,
     titles,
-    card: [id, title, subtitle, volume, author, year, category, cover, badges, leadingBadge, added, loans],
+    card: [id, title, subtitle, volume, author, year, category, cover, badges, leadingBadge, added, loansOf(titles)],
     facets: facetsOf(titles, badges),
-    weight: loans * 2 + (held.length ? 1 : 0),
+    weight: weightOf(titles),
     fingerprint: hashText(titles.map(describe).join('\f') + added),
     until: titles.reduce((soonest, row) => Math.min(soonest, row.until ?? Infinity), Infinity),
   };
 }
 
-export function worksOf(json: TitleRowsJson): Work[] {
+export function titlesByWork(json: TitleRowsJson): TitleRow[][] {
   const groups: TitleRow[][] = [];
   for (const row of JSON.parse(json) as TitleRow[]) {
     const group = groups.at(-1);
     if (group?.[0]!.work === row.work) group.push(row);
     else groups.push([row]);
   }
-  return groups.map(workOf);
+  return groups;
 }
+
+export const worksOf = (json: TitleRowsJson): Work[] => titlesByWork(json).map(workOf);

@@ -1,5 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { NUMBERS, recordOf, type IndexData, type WorkNumber } from './builder';
+import type { IndexData } from './build/halves';
+import { recordOf } from './build/numbering';
+import { NUMBERS, type WorkNumber } from './build/stockBuilder';
 import type { Card } from './card';
 import { SORT_KEYS, FIXED_ORDERS, type FixedOrder, type SortKey } from './sortKeys';
 import { Bitmap, NONE, unpack } from './store/bitmaps';
