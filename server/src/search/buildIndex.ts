@@ -1,4 +1,5 @@
 import { on } from 'node:events';
+import type { ResourceLimits } from 'node:worker_threads';
 import type { Db } from '../db/tables';
 import { readWorkRange, workRangeStarts, type TitleRowsJson } from '../repositories/searchRows';
 import { startWorker } from '../system/workers';
@@ -9,8 +10,12 @@ const TITLES_PER_READ = 1000;
 /** So few are indexed sooner than a thread starts. */
 const READS_WITHOUT_WORKER = 2;
 const READS_AHEAD = 4;
-/** A small young generation keeps the thread's short-lived garbage from swelling the process. */
-const WORKER_LIMITS = { maxYoungGenerationSizeMb: 16 };
+
+/** Several times what a thread needs. V8 collects sooner under a limit, so garbage does not swell the process. */
+const heapLimits = (titles: number): ResourceLimits => ({
+  maxYoungGenerationSizeMb: 16,
+  maxOldGenerationSizeMb: 256 + titles / 1000,
+});
 
 type Read = () => Promise<TitleRowsJson>;
 
@@ -25,8 +30,12 @@ async function buildHere(reads: Read[]): Promise<IndexData> {
 }
 
 async function buildInWorkers(reads: Read[], signal: AbortSignal): Promise<IndexData> {
+  const titles = reads.length * TITLES_PER_READ;
   const threads = Object.keys(BUILDERS).map((half) => {
-    const worker = startWorker('search/searchIndex.worker', { workerData: half, resourceLimits: WORKER_LIMITS });
+    const worker = startWorker('search/searchIndex.worker', {
+      workerData: { half, titles },
+      resourceLimits: heapLimits(titles),
+    });
     return { worker, answers: on(worker, 'message', { signal }) };
   });
   const askAll = (rows: TitleRowsJson | null): Promise<unknown[]> =>

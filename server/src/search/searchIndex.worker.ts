@@ -7,7 +7,8 @@ function buffersIn(part: unknown): ArrayBuffer[] {
   return typeof part === 'object' && part ? Object.values(part).flatMap(buffersIn) : [];
 }
 
-const builder = new BUILDERS[workerData as Half]();
+const { half, titles } = workerData as { half: Half; titles: number };
+const builder = new BUILDERS[half](titles);
 
 /** Answers each message in turn: rows with null, and the closing null with its half of the index. */
 parentPort!.on('message', (rows: TitleRowsJson | null) => {

@@ -34,6 +34,12 @@ export class StockBuilder {
   private readonly facetIds = recordOf(FACETS, () => new Map<string, number>());
   private readonly facetValues: [Facet, string][] = [];
 
+  /** Room for that many titles is set aside: unused room takes no memory, whereas growing holds two copies. */
+  constructor(titles = 0) {
+    this.cards.reserve(titles * 512);
+    this.facets.reserve(titles * 64);
+  }
+
   add(rows: TitleRowsJson): void {
     for (const work of worksOf(rows)) this.addWork(work);
   }

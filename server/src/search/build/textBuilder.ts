@@ -50,6 +50,12 @@ export class TextBuilder {
   private readonly keys = new ListWriter(new Float64Array());
   private readonly termIds = new Map<string, number>();
 
+  /** Room for that many titles is set aside: unused room takes no memory, whereas growing holds two copies. */
+  constructor(titles = 0) {
+    this.texts.reserve(titles * 64);
+    this.keys.reserve(titles * 8);
+  }
+
   add(rows: TitleRowsJson): void {
     for (const titles of titlesByWork(rows)) this.addWork(titles);
   }
@@ -81,6 +87,7 @@ export class TextBuilder {
   private finishText(arrivals: Uint32Array): Omit<TextData, 'keys'> {
     const terms = [...this.termIds.keys()].sort();
     const places = inverse(Uint32Array.from(terms, (term) => this.termIds.get(term)!));
+    this.termIds.clear();
     const texts = this.texts.arrange(arrivals);
     const { values } = texts;
     for (let at = 0; at < values.length; at++) if (values[at]! >= 0) values[at] = places[values[at]!]!;

@@ -2,7 +2,7 @@ import { Bitmap } from './bitmaps';
 import type { Lists } from './column';
 
 /** Past this many works, intersecting bitmaps is quicker than visiting each work. */
-const VISIT_UP_TO = 20_000;
+const VISIT_UP_TO = 1200;
 
 /** Each built work's counted facet values, by number: work `n` has `values` from `starts[n]` to `starts[n + 1]`. */
 export interface TallyData {
