@@ -51,7 +51,9 @@ test('a print book is reserved, fetched, lent to a scanned card, overdue, return
   await expect(page.getByRole('link', { name: /Middlemarch.*Overdue/ })).toBeVisible();
 
   await signInToConsole(desk, librarian.username, 'desk');
-  await expect(cardField(desk)).toBeVisible();
+  await openPage(desk, 'Dashboard');
+  await desk.getByRole('link', { name: /Overdue loans/ }).click();
+  await expect(rowWith(desk, 'Middlemarch')).toContainText(new RegExp(`${copy.barcode}.*\\d days?`));
   await desk.keyboard.press('F4');
   await expect(checkInField(desk)).toBeFocused();
   await scan(desk, copy.barcode);

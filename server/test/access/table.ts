@@ -97,6 +97,7 @@ export const ACCESS: Record<string, Rule> = {
         'GET /to-fetch',
         'GET /ready',
         'GET /to-clear',
+        'GET /overdue',
       ),
       [
         'POST /staff/members',

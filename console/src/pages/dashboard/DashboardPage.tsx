@@ -1,3 +1,4 @@
+import { figure } from '@library/domain/counts';
 import type { WaitingWork } from '@library/domain/schemas/desk';
 import {
   ArchiveRestore,
@@ -61,7 +62,7 @@ const FIGURES: Figure[] = [
     label: 'Overdue loans',
     about: 'Past their due date and not yet back',
     icon: ClockAlert,
-    to: '/desk',
+    to: '/desk/overdue',
   },
 ];
 
@@ -82,9 +83,7 @@ function FigureCard({
         {label}
         <ChevronRight aria-hidden size={16} className="ml-auto text-ink-soft" />
       </span>
-      <span className={`pt-2 text-4xl font-bold tabular-nums ${count ? '' : 'text-ink-soft'}`}>
-        {count.toLocaleString('en')}
-      </span>
+      <span className={`pt-2 text-4xl font-bold tabular-nums ${count ? '' : 'text-ink-soft'}`}>{figure(count)}</span>
       <span className="text-ink-soft">{about}</span>
     </Link>
   );

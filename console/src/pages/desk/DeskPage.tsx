@@ -1,13 +1,16 @@
 import type { Desk } from '@library/domain/schemas/desk';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { Navigate, Route, Routes, useNavigate } from 'react-router';
+import { LinkButton } from '../../components/kit/Button';
 import { Options } from '../../components/kit/Filters';
 import { Page, Tabs } from '../../components/kit/Page';
 import { Answered, Empty } from '../../components/kit/States';
 import { useAnswer } from '../../hooks/useAnswer';
 import { useLibraryChoices } from '../../hooks/useLibraryChoices';
+import { useIsAdmin } from '../../hooks/useStaff';
 import { CheckInPanel } from './CheckInPanel';
 import { LendPanel } from './LendPanel';
+import { OverdueList } from './OverdueList';
 import { TaskList } from './TaskList';
 
 const REMEMBERED = 'desk-library';
@@ -17,6 +20,7 @@ const TABS = [
   { to: '/desk/to-fetch', label: 'To fetch' },
   { to: '/desk/ready', label: 'Ready' },
   { to: '/desk/to-clear', label: 'To clear' },
+  { to: '/desk/overdue', label: 'Overdue' },
 ];
 
 /** Function keys, because a scanner types every other key. */
@@ -49,6 +53,7 @@ function LibraryDesk({ libraryId }: { libraryId: string }): ReactElement {
             {(['to-fetch', 'ready', 'to-clear'] as const).map((list) => (
               <Route key={list} path={list} element={<TaskList key={list} path={path} list={list} />} />
             ))}
+            <Route path="overdue" element={<OverdueList path={path} />} />
             <Route path="*" element={<Navigate to="/desk" replace />} />
           </Routes>
         )}
@@ -57,11 +62,27 @@ function LibraryDesk({ libraryId }: { libraryId: string }): ReactElement {
   );
 }
 
+function NoLibrary(): ReactElement {
+  if (!useIsAdmin()) return <Empty>You have no libraries yet. Ask an administrator to add yours.</Empty>;
+  return (
+    <Empty>
+      <p>A desk belongs to a library, and the region has none yet.</p>
+      <LinkButton to="/libraries">Add a library</LinkButton>
+    </Empty>
+  );
+}
+
 export default function DeskPage(): ReactElement {
-  const { own } = useLibraryChoices();
+  const { own, loaded } = useLibraryChoices();
   const [chosen, setChosen] = useState(() => localStorage.getItem(REMEMBERED));
   // A wrong library would send copies astray, so someone with several is asked once on each computer.
   const libraryId = (own.length === 1 ? own[0] : own.find(({ value }) => value === chosen))?.value;
+  if (loaded && own.length === 0)
+    return (
+      <Page title="Desk">
+        <NoLibrary />
+      </Page>
+    );
   return (
     <Page
       title="Desk"
