@@ -1,3 +1,4 @@
+import { figure } from '@library/domain/counts';
 import type { Page } from '@library/domain/schemas/common';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import type { MouseEvent, ReactElement, ReactNode } from 'react';
@@ -88,7 +89,7 @@ export function Table<Row>({ label, columns, rows, keyOf, onOpen, empty, footer 
   );
 }
 
-/** `more` says that the list goes on beyond its `total`. */
+/** `more` says that `total` is only a lower bound. */
 export function Pager({
   of,
   onPage,
@@ -99,10 +100,10 @@ export function Pager({
   const { items, total, page, pageSize, more } = of;
   if (items.length === 0) return null;
   const before = (page - 1) * pageSize;
-  const [first, last, all] = [before + 1, before + items.length, total].map((count) => count.toLocaleString('en'));
+  const [first, last, all] = [before + 1, before + items.length, total].map(figure);
   return (
     <nav aria-label="Pages" className="flex items-center gap-1 border-t border-line py-1 pr-2 pl-4 text-ink-soft">
-      <p role="status" className="flex-1 tabular-nums">{`${first}–${last} of ${more ? 'more than ' : ''}${all}`}</p>
+      <p role="status" className="flex-1 tabular-nums">{`${first}–${last} of ${more ? 'at least ' : ''}${all}`}</p>
       <IconButton icon={ChevronLeft} label="Previous page" disabled={page === 1} onClick={() => onPage(page - 1)} />
       <IconButton
         icon={ChevronRight}
@@ -118,8 +119,13 @@ export function Pager({
 export function PagedTable<Row>({
   list,
   empty,
+  uncounted,
   ...table
-}: Omit<TableProps<Row>, 'rows' | 'footer'> & { list: PagedList<Row> }): ReactElement {
+}: Omit<TableProps<Row>, 'rows' | 'footer'> & {
+  list: PagedList<Row>;
+  /** The total is exact only on the last page. */
+  uncounted?: boolean;
+}): ReactElement {
   const turnTo = (page: number): void => list.setFilter('page', page > 1 ? String(page) : '');
   return (
     <Answered query={list.query}>
@@ -128,7 +134,9 @@ export function PagedTable<Row>({
           {...table}
           rows={page.items}
           empty={page.page > 1 ? <Button onClick={() => turnTo(1)}>Back to the first page</Button> : empty}
-          footer={<Pager of={page} onPage={turnTo} />}
+          footer={
+            <Pager of={uncounted ? { ...page, more: page.total > page.page * page.pageSize } : page} onPage={turnTo} />
+          }
         />
       )}
     </Answered>

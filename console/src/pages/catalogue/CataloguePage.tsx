@@ -67,6 +67,7 @@ export default function CataloguePage(): ReactElement {
         label="Titles"
         list={list}
         columns={COLUMNS}
+        uncounted={Boolean(list.filters.q) && !list.filters.withdrawn}
         onOpen={({ id }) => open(id)}
         empty={
           filtered

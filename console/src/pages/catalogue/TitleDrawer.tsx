@@ -4,7 +4,7 @@ import { BookOpen, ImageUp, Pencil } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { deleteJson, postJson } from '../../api/http';
 import { Badge } from '../../components/kit/Badge';
-import { Button } from '../../components/kit/Button';
+import { Button, LinkButton } from '../../components/kit/Button';
 import { Confirm, Dialog, Drawer } from '../../components/kit/Overlays';
 import { Facts, Section } from '../../components/kit/Page';
 import { Answered, Notice } from '../../components/kit/States';
@@ -72,6 +72,17 @@ function Summary({ title, onEdit }: { title: CatalogueRecord; onEdit: () => void
   );
 }
 
+function FileAndLicences({ title }: { title: CatalogueRecord }): ReactElement {
+  const search = new URLSearchParams({ q: title.title.slice(0, 100), format: title.format });
+  return (
+    <Section
+      title="File and licences"
+      about="Members can borrow it once it has both."
+      actions={<LinkButton to={`/eresources?${search}`}>Open in E-resources</LinkButton>}
+    />
+  );
+}
+
 function Withdrawal({ title }: { title: CatalogueRecord }): ReactElement {
   const [asking, setAsking] = useState(false);
   const restore = useAction(() => postJson(`/staff/titles/${title.id}/restore`), 'Title restored');
@@ -118,7 +129,7 @@ export function TitleDrawer({ id, onOpen, onClose }: Props): ReactElement {
           <>
             {title.withdrawn && <Notice tone="caution">This title is withdrawn, so members do not see it.</Notice>}
             <Summary title={title} onEdit={() => setEditing(true)} />
-            {title.format === 'print' && <Copies title={title} />}
+            {title.format === 'print' ? <Copies title={title} /> : <FileAndLicences title={title} />}
             <Work title={title} onOpen={onOpen} />
             <Withdrawal title={title} />
             {editing && (

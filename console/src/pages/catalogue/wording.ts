@@ -1,10 +1,11 @@
 import { formatName } from '@library/domain/formats';
+import { fullTitle as withVolume } from '@library/domain/fullTitle';
 import type { CatalogueRow } from '@library/domain/schemas/catalogue';
 
 const listed = (parts: (string | number | null)[], between: string): string => parts.filter(Boolean).join(between);
 
 export function fullTitle({ title, subtitle, volume }: Pick<CatalogueRow, 'title' | 'subtitle' | 'volume'>): string {
-  return listed([listed([title, subtitle], ': '), /^\d+$/.test(volume) ? `vol. ${volume}` : volume], ', ');
+  return withVolume({ title: listed([title, subtitle], ': '), volume });
 }
 
 export const imprint = ({ publisher, year }: Pick<CatalogueRow, 'publisher' | 'year'>): string =>

@@ -1,3 +1,4 @@
+import { figure } from '@library/domain/counts';
 import type { ImportJob, ImportKind, ImportSummary } from '@library/domain/schemas/imports';
 import type { ReactElement } from 'react';
 import { useNavigate, useParams } from 'react-router';
@@ -7,7 +8,7 @@ import { Upload } from '../../components/kit/Upload';
 import { useDates } from '../../hooks/useDates';
 import { usePagedList } from '../../hooks/usePagedList';
 import { JobPage } from './JobPage';
-import { counted, KINDS, POLL_MS, StateBadge } from './kinds';
+import { KINDS, POLL_MS, StateBadge } from './kinds';
 
 function History(): ReactElement {
   const navigate = useNavigate();
@@ -21,8 +22,8 @@ function History(): ReactElement {
     { header: 'Kind', cell: (job) => KINDS[job.kind].name },
     { header: 'Uploaded', cell: (job) => `${moment(job.createdAt)} by ${job.staffName}` },
     { header: 'State', cell: (job) => <StateBadge state={job.state} /> },
-    { header: 'Read', right: true, cell: ({ report }) => report && counted(report.read) },
-    { header: 'Rejected', right: true, cell: ({ report }) => report && counted(report.rejectedCount) },
+    { header: 'Read', right: true, cell: ({ report }) => report && figure(report.read) },
+    { header: 'Rejected', right: true, cell: ({ report }) => report && figure(report.rejectedCount) },
   ];
   return (
     <Page

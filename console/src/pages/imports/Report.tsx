@@ -1,11 +1,11 @@
+import { figure } from '@library/domain/counts';
 import type { ImportDigest, Remark } from '@library/domain/schemas/imports';
 import type { ReactElement } from 'react';
 import { Section } from '../../components/kit/Page';
-import { counted } from './kinds';
 
 function Remarks({ title, remarks, total }: { title: string; remarks: Remark[]; total: number }): ReactElement | null {
   if (!total) return null;
-  const shown = remarks.length < total ? `The first ${remarks.length} of ${counted(total)}, by` : 'By';
+  const shown = remarks.length < total ? `The first ${remarks.length} of ${figure(total)}, by` : 'By';
   return (
     <Section title={title} about={`${shown} line or record number.`}>
       <ul tabIndex={0} aria-label={title} className="flex max-h-64 flex-col gap-1.5 overflow-y-auto">
@@ -32,7 +32,7 @@ export function Report({ report }: { report: ImportDigest }): ReactElement {
             className={`rounded-lg px-4 py-3 ${label === 'Rejected' && count ? 'bg-bad-fill text-bad' : 'bg-canvas'}`}
           >
             <dt className="text-xs font-medium">{label}</dt>
-            <dd className="text-xl font-semibold tabular-nums">{counted(count)}</dd>
+            <dd className="text-xl font-semibold tabular-nums">{figure(count)}</dd>
           </div>
         ))}
       </dl>

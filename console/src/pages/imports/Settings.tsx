@@ -79,7 +79,7 @@ function Columns({ preview, options, onChange }: Props & { preview: ImportPrevie
         {shown.map(({ key, label, required }) => (
           <Setting
             key={key}
-            label={required ? `${label} (required)` : label}
+            label={label.replace('isbn', 'ISBN') + (required ? ' (required)' : '')}
             value={mapping[key]?.toString()}
             blank="Not in the file"
             choices={choices}

@@ -1,3 +1,4 @@
+import { figure } from '@library/domain/counts';
 import type { ImportJob, ImportOptions, ImportPreview } from '@library/domain/schemas/imports';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -8,14 +9,15 @@ import { Answered, Notice } from '../../components/kit/States';
 import { Table } from '../../components/kit/Table';
 import { useAction } from '../../hooks/useAction';
 import { STEADY } from '../../hooks/useAnswer';
-import { counted } from './kinds';
 import { Report } from './Report';
 import { BranchSettings, FileSettings } from './Settings';
 
 function Sample({ headers, rows }: NonNullable<ImportPreview['sample']>): ReactElement {
   const columns = headers.map((header, place) => ({
     header,
-    cell: (row: string[]) => <span className="line-clamp-2">{row[place]}</span>,
+    cell: (row: string[]) => (
+      <span className={`line-clamp-2 ${row.length < headers.length ? 'text-ink-soft italic' : ''}`}>{row[place]}</span>
+    ),
   }));
   return <Table label="First records" columns={columns} rows={rows} empty="The file has no records." />;
 }
@@ -45,7 +47,7 @@ export function Setup({ job, onStarted }: { job: ImportJob; onStarted: () => voi
               title="Preview"
               about={
                 trial &&
-                `What the first ${trial.read === 1 ? 'record' : `${counted(trial.read)} records`} would do. Nothing is saved yet.`
+                `What the first ${trial.read === 1 ? 'record' : `${figure(trial.read)} records`} would do. Nothing is saved yet.`
               }
               actions={
                 <Button

@@ -23,5 +23,3 @@ export function StateBadge({ state }: Pick<ImportSummary, 'state'>): ReactElemen
   const [label, tone] = STATES[state];
   return <Badge tone={tone}>{label}</Badge>;
 }
-
-export const counted = (count: number): string => count.toLocaleString('en');
