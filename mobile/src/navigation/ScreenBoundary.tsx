@@ -1,5 +1,8 @@
 import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Screen } from '../components/kit/Screen';
 import { Failure, Loading } from '../components/kit/States';
+import { reportScreenCrash } from '../device/crashReports';
 
 class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
@@ -8,10 +11,19 @@ class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolea
     return { failed: true };
   }
 
+  override componentDidCatch(error: Error): void {
+    reportScreenCrash(error);
+  }
+
+  /** A browser remembers a screen that failed to load until the page is reloaded. */
+  private retry = (): void => (Platform.OS === 'web' ? location.reload() : this.setState({ failed: false }));
+
   override render(): ReactNode {
     if (!this.state.failed) return <Suspense fallback={<Loading />}>{this.props.children}</Suspense>;
     return (
-      <Failure error={new Error('This screen could not be shown.')} onRetry={() => this.setState({ failed: false })} />
+      <Screen title="Something went wrong">
+        <Failure error={new Error('This screen could not be shown.')} onRetry={this.retry} />
+      </Screen>
     );
   }
 }

@@ -1,16 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
-import { getCrashlytics } from '@react-native-firebase/crashlytics';
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import { renderHook } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
-import { reportCrashes } from '../../src/device/crashReports';
+import { reportCrashes, reportScreenCrash } from '../../src/device/crashReports';
 import { useScreenAwake } from '../../src/device/keepAwake';
 import { watchConnection } from '../../src/device/network';
 import { vault } from '../../src/device/vault';
 
 jest.mock('expo-constants', () => ({}));
-jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: jest.fn() }));
+jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: jest.fn(), recordError: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
@@ -25,10 +25,13 @@ jest.mock('expo-secure-store', () => ({
 test("Crashlytics starts only in a build that was given Firebase's files", () => {
   Constants.expoConfig = { extra: { hasFirebase: false } };
   reportCrashes();
+  reportScreenCrash(new Error('unsent'));
   expect(getCrashlytics).not.toHaveBeenCalled();
   Constants.expoConfig = { extra: { hasFirebase: true } };
   reportCrashes();
   expect(getCrashlytics).toHaveBeenCalledTimes(1);
+  reportScreenCrash(new Error('sent'));
+  expect(jest.mocked(recordError).mock.calls.map(([, error]) => error.message)).toEqual(['sent']);
 });
 
 test('secrets stay in the keychain of this phone', async () => {
