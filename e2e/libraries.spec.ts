@@ -1,8 +1,9 @@
 import { parseWeek } from '@library/domain/hours/parseHours';
 import { libraryDraftSchema } from '@library/domain/schemas/libraryDraft';
+import { seedLibraries } from '../server/src/demo/libraries';
 import { createLibrary } from '../server/src/services/libraries/editing';
 import { addCopy, addTitle } from '../server/test/support/factories';
-import { button, expect, shown, test } from './support/test';
+import { accessFaults, button, expect, shown, test } from './support/test';
 
 const HERE = { latitude: 52.41234, longitude: 1.61234 };
 const rows = (page) => page.getByTestId('library-list').getByRole('link');
@@ -18,6 +19,22 @@ async function openThree(region) {
     await addCopy(region, (await addTitle(region, { title: `Tales of the ${name}` })).id, id);
   }
 }
+
+test('8. Location denied: open Libraries → alphabetical list and a banner on the map', async ({
+  page,
+  context,
+  region,
+}) => {
+  await openThree(region);
+  await context.grantPermissions([]);
+  await page.goto('/app/libraries');
+  await expect(rows(page)).toHaveText([/Abbey/, /Mill/, /Quay/]);
+  await button(page, 'Map').click();
+  await expect(shown(page, 'Location is off, so the map shows the whole region.')).toBeVisible();
+  await button(page, 'Abbey').click();
+  await page.getByRole('link', { name: /Abbey/ }).click();
+  await expect(button(page, 'Search this library')).toBeVisible();
+});
 
 test.describe('with location', () => {
   test.use({ geolocation: HERE, permissions: ['geolocation'] });
@@ -49,3 +66,19 @@ test('a page once seen keeps its status without the server, and says when it was
   await expect(shown(page, /Last updated \d/)).toBeVisible();
   await expect(shown(page, 'Open now')).toBeVisible();
 });
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`the list, a page and the map pass axe in ${colorScheme}`, async ({ page, region }) => {
+    await seedLibraries(region);
+    await page.emulateMedia({ colorScheme });
+    for (const [path, text] of [
+      ['libraries', 'Abbey Library'],
+      ['libraries/1', 'Floor guide'],
+      ['map?library=1', 'Central Library'],
+    ]) {
+      await page.goto(`/app/${path}`);
+      await expect(shown(page, text)).toBeVisible();
+      expect(await accessFaults(page)).toEqual([]);
+    }
+  });
+}
