@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, themedStyles } from '../../theme';
 import { Button, IconButton } from './Button';
 import { Notice } from './Notice';
 import { Text } from './Text';
+
+// On the web a modal gets its role and the keyboard's focus only once its animation has ended.
+const ANIMATION = Platform.OS === 'web' ? 'none' : 'fade';
 
 interface OverlayProps {
   title: string;
@@ -26,7 +29,7 @@ function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      animationType="fade"
+      animationType={ANIMATION}
       aria-label={title}
       onRequestClose={onClose}
     >
