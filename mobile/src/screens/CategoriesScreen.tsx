@@ -1,3 +1,4 @@
+import { counted } from '@library/domain/counts';
 import type { Category } from '@library/domain/schemas/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,6 @@ import { useCategories } from '../hooks/useCatalogue';
 import { useStackedSearch } from '../hooks/useStackedSearch';
 import { radius, space } from '../theme';
 import { BINDINGS } from '../theme/bindings';
-import { counted } from '../wording/counts';
 
 const E_FORMATS = 'ebook|audiobook';
 

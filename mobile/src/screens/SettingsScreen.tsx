@@ -1,3 +1,4 @@
+import { counted } from '@library/domain/counts';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PasskeyRow } from '../components/account/PasskeyRow';
@@ -13,7 +14,6 @@ import { useMember } from '../hooks/useMember';
 import { REMINDER_DAYS } from '../stores/reminderRules';
 import { setReminder, useReminders } from '../stores/reminders';
 import { space } from '../theme';
-import { counted } from '../wording/counts';
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (

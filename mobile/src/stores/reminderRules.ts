@@ -1,7 +1,7 @@
+import { counted } from '@library/domain/counts';
 import type { Loan } from '@library/domain/schemas/loan';
 import dayjs from 'dayjs';
 import type { Reminder } from '../device/notificationTypes';
-import { counted } from '../wording/counts';
 
 export const REMINDER_DAYS = [3, 1] as const;
 export type ReminderDays = (typeof REMINDER_DAYS)[number];

@@ -5,7 +5,7 @@ import { currentLoansQuery } from '../api/loans';
 import { queries } from '../api/queries';
 import { deleteBooksExcept, freeSpace, saveBook, saveCover, spaceNeeded } from '../device/bookFiles';
 import { StorageFailure } from '../device/bookFileTypes';
-import { byteSize } from '../wording/counts';
+import { byteSize } from '../wording/sizes';
 import { useSession } from './session';
 import { changedHere, changeItem, changeShelf, running, shelfItem, shelfItems } from './shelf';
 import { afterFailure, hasFile, isUnderway, itemFor, wantedPath, withoutCopy, type ShelfItem } from './shelfRules';

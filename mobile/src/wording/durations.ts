@@ -1,5 +1,5 @@
+import { counted } from '@library/domain/counts';
 import { DAY_MS, HOUR_MS } from '@library/domain/limits';
-import { counted } from './counts';
 
 const twoDigits = (part: number): string => String(part).padStart(2, '0');
 

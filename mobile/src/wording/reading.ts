@@ -1,4 +1,4 @@
-import { counted } from './counts';
+import { counted } from '@library/domain/counts';
 
 /** "under a minute", "12 min", "3 hr 5 min", "41 hr". */
 export function readingTime(minutes: number): string {

@@ -1,3 +1,4 @@
+import { counted } from '@library/domain/counts';
 import { MINUTE_MS } from '@library/domain/limits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { useCurrentLoans } from '../../hooks/useCurrentLoans';
 import { useNow } from '../../hooks/useNow';
 import { useReservations } from '../../hooks/useReservations';
 import { space, type Tone } from '../../theme';
-import { counted } from '../../wording/counts';
 import { loanStatus } from '../../wording/loans';
 import { namesInBrief } from '../../wording/titles';
 import { Icon, type IconName } from '../kit/Icon';

@@ -1,3 +1,4 @@
+import { counted } from '@library/domain/counts';
 import { E_LOAN_DAYS, MINUTE_MS } from '@library/domain/limits';
 import { prefilledYear } from '@library/domain/requests';
 import type { Loan } from '@library/domain/schemas/loan';
@@ -16,7 +17,6 @@ import { useNow } from '../../hooks/useNow';
 import { isOpen, useReservations } from '../../hooks/useReservations';
 import { downloadLoan } from '../../stores/shelfDownloads';
 import { space } from '../../theme';
-import { counted } from '../../wording/counts';
 import { loanDetail, loanStatus, reservationDetail, reservationStatus } from '../../wording/loans';
 import { Button } from '../kit/Button';
 import { ChangeFailure } from './ChangeFailure';

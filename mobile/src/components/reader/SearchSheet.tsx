@@ -1,3 +1,4 @@
+import { counted } from '@library/domain/counts';
 import { LONGEST_QUERY, MOST_HITS } from '@library/viewer/book/search';
 import type { Passage, Spot } from '@library/viewer/protocol';
 import { FlashList } from '@shopify/flash-list';
@@ -7,7 +8,6 @@ import type { BookSearch } from '../../hooks/reader/useBookSearch';
 import type { OpenBook } from '../../hooks/reader/useOpenBook';
 import { space, themedStyles } from '../../theme';
 import { washOf } from '../../theme/reading';
-import { counted } from '../../wording/counts';
 import { Field } from '../kit/Field';
 import { Sheet } from '../kit/Sheet';
 import { Empty } from '../kit/States';

@@ -1,3 +1,4 @@
+import { counted } from '@library/domain/counts';
 import type { SearchResult } from '@library/domain/schemas/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { FACETS, type Facet, type Filters, type SearchRequest } from '../../api/
 import { useLibraryPlaces } from '../../hooks/useLibraryPlaces';
 import { NO_FILTERS, toggled } from '../../hooks/searchLink';
 import { useSearchCounts } from '../../hooks/useSearch';
-import { counted } from '../../wording/counts';
 import { Button } from '../kit/Button';
 import { Chip, ChipGroup } from '../kit/Chip';
 import { Sheet } from '../kit/Sheet';

@@ -1,3 +1,4 @@
+import { counted } from '@library/domain/counts';
 import type { SearchItem, SearchResult } from '@library/domain/schemas/search';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
@@ -9,7 +10,6 @@ import { useStackedSearch } from '../../hooks/useStackedSearch';
 import { useOpenWork } from '../../hooks/useOpenWork';
 import { rememberSearch, useSearchHabits } from '../../stores/searchHabits';
 import { column, space } from '../../theme';
-import { counted } from '../../wording/counts';
 import { namesInBrief } from '../../wording/titles';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';

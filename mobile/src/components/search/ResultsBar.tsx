@@ -1,9 +1,9 @@
+import { counted } from '@library/domain/counts';
 import { SORTS, type Sort } from '@library/domain/sorts';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSearchHabits } from '../../stores/searchHabits';
 import { space } from '../../theme';
-import { counted } from '../../wording/counts';
 import { Button, IconButton } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { Sheet } from '../kit/Sheet';

@@ -1,10 +1,11 @@
+import { counted } from '@library/domain/counts';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { spaceUsed } from '../../device/bookFiles';
 import { useShelf } from '../../stores/shelf';
 import { clearDownloads, settleFiles } from '../../stores/shelfDownloads';
 import { isReadable } from '../../stores/shelfRules';
-import { byteSize, counted } from '../../wording/counts';
+import { byteSize } from '../../wording/sizes';
 import { MenuRow } from '../kit/Card';
 import { Dialog } from '../kit/Sheet';
 import { Text } from '../kit/Text';

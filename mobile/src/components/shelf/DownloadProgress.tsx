@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDownloadProgress } from '../../stores/shelfDownloads';
 import type { ShelfItem } from '../../stores/shelfRules';
 import { space } from '../../theme';
-import { byteSize } from '../../wording/counts';
+import { byteSize } from '../../wording/sizes';
 import { Text } from '../kit/Text';
 import { ProgressBar } from './ProgressBar';
 

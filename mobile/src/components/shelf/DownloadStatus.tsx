@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isOutdated, isUnderway, type ShelfItem } from '../../stores/shelfRules';
 import { space } from '../../theme';
-import { byteSize } from '../../wording/counts';
+import { byteSize } from '../../wording/sizes';
 import { Icon, type IconName } from '../kit/Icon';
 import { Text, type Ink } from '../kit/Text';
 import { DownloadProgress } from './DownloadProgress';

@@ -1,8 +1,9 @@
+import { counted } from '@library/domain/counts';
 import { POPULARITY_DAYS } from '@library/domain/limits';
 import type { TitleDetail } from '@library/domain/schemas/title';
 import type { ReactElement } from 'react';
 import { useStackedSearch } from '../../hooks/useStackedSearch';
-import { byteSize, counted } from '../../wording/counts';
+import { byteSize } from '../../wording/sizes';
 import { languageName } from '../../wording/titles';
 import { Fact, FoldingCard } from '../kit/Card';
 import { Chip, ChipGroup } from '../kit/Chip';

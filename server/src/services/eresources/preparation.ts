@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
+import { counted } from '@library/domain/counts';
 import { Refusal } from '@library/domain/errors';
 import { MINUTE_MS } from '@library/domain/limits';
 import pLimit from 'p-limit';
@@ -63,9 +64,6 @@ export async function prepareInWorker(job: PreparationJob, caps = CAPS): Promise
   if ('prepared' in outcome) return outcome.prepared;
   throw new Refusal(outcome.refused.kind, outcome.refused.code, outcome.refused.message);
 }
-
-const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 /** The columns that describe a prepared file. */
 export function factsOf({ manifest, fileSize, unpackedSize, fileMd5, mimeType, warnings }: PreparedMedia): Pick<

@@ -1,9 +1,9 @@
+import { counted } from '@library/domain/counts';
 import { ACCESS_FACTS, ACCESS_LABELS, serviceKind } from '@library/domain/libraryFacts';
 import type { Library } from '@library/domain/schemas/library';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
-import { counted } from '../../../wording/counts';
 import { Button, IconButton } from '../../kit/Button';
 import { Chip, ChipGroup } from '../../kit/Chip';
 import { Field } from '../../kit/Field';

@@ -1,3 +1,4 @@
+import { counted } from '@library/domain/counts';
 import { nearestFirst } from '@library/domain/distance';
 import type { Library } from '@library/domain/schemas/library';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
@@ -7,7 +8,6 @@ import { useMinute } from '../../../hooks/useMinute';
 import { usePosition } from '../../../hooks/usePosition';
 import { useFavourites } from '../../../stores/favourites';
 import { space, themedStyles } from '../../../theme';
-import { counted } from '../../../wording/counts';
 import { Button } from '../../kit/Button';
 import { Empty } from '../../kit/States';
 import { Text } from '../../kit/Text';

@@ -1,8 +1,3 @@
-/** "1 copy", "1,204 results". */
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-}
-
 /** "640 KB", "12.5 MB", "1.1 GB". */
 export function byteSize(bytes: number): string {
   if (bytes >= 1e9) return `${(bytes / 1e9).toFixed(1)} GB`;
