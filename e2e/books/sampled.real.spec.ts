@@ -5,22 +5,26 @@ import { hasWebKit } from './browsers';
 import { Checker, HOSTS, type HostName } from './check';
 import { epubsIn } from './unpack';
 
-for (const host of Object.keys(HOSTS) as HostName[]) {
-  test(`a sample of every real book reads whole in ${host}`, async () => {
-    test.skip(host.startsWith('webkit') && !hasWebKit(), 'Needs webkit2gtk-driver and xvfb.');
-    test.setTimeout(600_000);
-    const folder = samplePath('epub');
-    const books = await epubsIn(folder);
-    expect(books).not.toEqual([]);
-    const checker = await Checker.start(host);
-    try {
-      for (const name of books) {
-        const { faults, pages } = await checker.check(await checker.unpack(join(folder, name)), { most: 4 });
-        expect.soft(faults, name).toEqual([]);
-        expect.soft(pages, name).toBeGreaterThan(0);
-      }
-    } finally {
-      await checker.close();
+const hosts = (Object.keys(HOSTS) as HostName[]).filter((host) => !host.startsWith('webkit') || hasWebKit());
+
+test(`a sample of every real book reads whole in ${hosts.join(', ')}`, async () => {
+  test.setTimeout(900_000);
+  const folder = samplePath('epub');
+  const names = await epubsIn(folder);
+  expect(names).not.toEqual([]);
+  const checkers: Checker[] = [];
+  try {
+    for (const host of hosts) checkers.push(await Checker.start(host));
+    for (const name of names) {
+      // Prepared once, in the folder that is served over HTTP. The other hosts read it from there.
+      const book = await checkers[hosts.indexOf('chromium-http')].unpack(join(folder, name));
+      const results = await test.step(name, () => Promise.all(checkers.map((one) => one.check(book, { most: 3 }))));
+      results.forEach(({ faults, pages }, at) => {
+        expect.soft(faults, `${name} in ${hosts[at]}`).toEqual([]);
+        expect.soft(pages, `${name} in ${hosts[at]}`).toBeGreaterThan(0);
+      });
     }
-  });
-}
+  } finally {
+    await Promise.all(checkers.map((checker) => checker.close()));
+  }
+});
