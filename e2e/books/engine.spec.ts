@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { makeEpub, numberedChapter } from '../../server/test/support/makeEpub';
 import { hasWebKit } from './browsers';
 import { Checker } from './check';
-import { MADE_BOOKS, STUBBORN } from './madeBooks';
+import { MADE_BOOKS, PLATE, STUBBORN } from './madeBooks';
 
 async function unpacked(checker: Checker, book: Parameters<typeof makeEpub>[0]) {
   const epub = test.info().outputPath('book.epub');
@@ -47,6 +47,25 @@ for (const host of ['chromium-file', 'webkit-file'] as const) {
       });
       expect(parseFloat(style.fontSize)).toBeGreaterThanOrEqual(20);
       expect(parseFloat(style.lineHeight)).toBeCloseTo(2 * parseFloat(style.fontSize), 0);
+    });
+
+    test('a cover stands midway, a jump never ends inside a word, and rare letters have the face', async () => {
+      const chapters = [
+        { title: 'Cover', body: '<img src="plate.svg" alt="" style="width:200px"/>' },
+        { title: 'Town', body: '<p>Once in Łódź</p>' },
+      ];
+      await checker.open(await unpacked(checker, { chapters, files: { 'plate.svg': PLATE } }));
+      const middle = await checker.tab.run<number>(`
+        const [frame] = probe.shownFrames();
+        const { top, height } = frame.contentDocument.images[0].getBoundingClientRect();
+        return frame.offsetTop + top + height / 2;`);
+      expect(Math.abs(middle - 370)).toBeLessThan(2);
+      const found = await checker.tab.run(`
+        const go = (offset) => probe.host.move({ type: 'go', to: { part: 1, offset } });
+        const { text } = await go((await go(0)).place.offset + 2);
+        const fonts = [...probe.shownFrames()[0].contentDocument.fonts];
+        return [text.trim(), fonts.some(({ status, unicodeRange }) => status === 'loaded' && /^U.0?100-/.test(unicodeRange))];`);
+      expect(found).toEqual(['Once in Łódź', true]);
     });
 
     test('taps turn the page', async () => {

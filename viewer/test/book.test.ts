@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { toLocator, toSpot } from '../src/book/locator';
 import { BookMap } from '../src/book/map';
 import { searchBook, searchText } from '../src/book/search';
-import { blocksOf, bodyOf, textOf } from '../src/book/text';
+import { blocksOf, bodyOf, plainMarkup, textOf } from '../src/book/text';
 import { groupParts } from '../src/engine/spreads';
 import { gripOf, UNZOOMED, zoomWith } from '../src/zoom';
 
@@ -86,6 +86,15 @@ test('the blocks of the text view hold all of the text, each at its offset', () 
     expect(blocks.map(({ words }) => words.replace(/ /g, '')).join('')).toBe(text.replace(/ /g, ''));
   });
   fc.assert(property, SEEDED);
+});
+
+test.each([
+  ['x squared', 'x squared'],
+  ['Alternative text not available', 'x 2'],
+  ['', 'x 2'],
+])('a formula whose alttext is "%s" reads as "%s"', (alttext, words) => {
+  const plain = plainMarkup(`<math alttext="${alttext}"><msup><mi>x</mi><mn>2</mn></msup></math>`);
+  expect(plain.replace(/\s+/g, ' ').trim()).toBe(words);
 });
 
 test('fixed pages pair up as they ask to, after a cover that stands alone', () => {

@@ -4,6 +4,8 @@ import { decode } from 'html-entities';
 const TAG = /<(\/?)([\w:-]+)(?:"[^"]*"|[^">])*>/g;
 const CONTAINERS = /^(section|article|div|main|aside|header|footer|nav|hgroup|figure|table|thead|tbody|tfoot)$/;
 const BLOCKS = /^(p|h[1-6]|ul|ol|dl|pre|blockquote|tr|caption|figcaption|address|details)$/;
+/** What converters put in a formula's `alttext` when they have no words for it. */
+const SAYS_NOTHING = /^\s*(math|equation|formula)?\s*$|\b(not |un)available\b|^no alt/i;
 
 export const bodyOf = (html: string): string =>
   html.slice(html.indexOf('>', html.indexOf('<body')) + 1, html.lastIndexOf('</body>'));
@@ -17,9 +19,9 @@ export function plainMarkup(markup: string): string {
     .replace(/<(rt|rp|annotation|annotation-xml)\b[^]*?<\/\1>/g, '')
     .replace(/<(math|svg)\b[^]*?<\/\1>/g, (whole) => {
       const picture = /<image\b[^>]*href="([^"]*)"/.exec(whole);
-      return picture
-        ? `<img src="${picture[1]}"/>`
-        : (/ alttext="([^"]*)"/.exec(whole)?.[1] ?? whole.replace(TAG, ' '));
+      if (picture) return `<img src="${picture[1]}"/>`;
+      const words = / alttext="([^"]*)"/.exec(whole)?.[1] ?? '';
+      return SAYS_NOTHING.test(words) ? whole.replace(TAG, ' ') : words;
     });
 }
 

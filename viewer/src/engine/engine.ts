@@ -102,7 +102,7 @@ export function startEngine(document: Document, post: (event: EngineEvent) => vo
         awaited.get(command.part)?.forEach((settle) => settle(command.source));
         return void awaited.delete(command.part);
       case 'face':
-        return sections.addFace(command.face);
+        return sections.fonts.add(command.face);
       case 'turn':
         return turn(command.step);
       case 'key':

@@ -6,7 +6,16 @@ import type { Sections } from './sections';
 import { Stage, uncoveredBy, type Scene } from './stage';
 
 /** Neighbours are laid out after the page has come to rest, so that this never delays a turn. */
-const NEIGHBOURS_AFTER_MS = 120;
+const LOOK_AHEAD_AFTER_MS = 120;
+const INSIDE_WORD = /^\p{L}\S$/u;
+
+/** A section remembers where its pages start, once it has been asked. */
+function findStarts(section: Section, pages: number[]): void {
+  for (const page of pages) if (page >= 0 && page < section.pages) section.startOf(page);
+}
+
+const textAround = ({ frames }: Section, { part }: Spot): string =>
+  frames.find((frame) => frame.part === part)!.index.text;
 
 /** Keeps the reader's place, and the page that shows it. */
 export class Pager {
@@ -41,7 +50,12 @@ export class Pager {
   async goTo(spot: Spot, cause: 'jump' | 'layout'): Promise<void> {
     const section = await this.sections.load(spot.part);
     const { page, place } = section.find(spot);
-    this.show(section, page, place, cause, 0);
+    // The slider names any character at all. A bookmark made there should not start with half a word.
+    const loose =
+      cause === 'jump' &&
+      spot.anchor === undefined &&
+      INSIDE_WORD.test(textAround(section, place).slice(place.offset - 1, place.offset + 1));
+    this.show(section, page, loose ? section.startOf(page) : place, cause, 0);
   }
 
   async turn(step: Step): Promise<void> {
@@ -103,16 +117,20 @@ export class Pager {
     if (hadFocus) section.frames[0]!.element.focus({ preventScroll: true });
     this.report(report);
     this.stop();
-    this.timer = setTimeout(() => void this.loadNeighbours(section), NEIGHBOURS_AFTER_MS);
+    this.timer = setTimeout(() => void this.lookAhead(section), LOOK_AHEAD_AFTER_MS);
   }
 
-  private async loadNeighbours(section: Section): Promise<void> {
+  /** Does ahead of time what the next turn, either way, would have to do. */
+  private async lookAhead(section: Section): Promise<void> {
+    findStarts(section, [this.page + 2, this.page - 1]);
     for (const step of [1, -1] as const) {
       const part = this.sections.beyond(section, step);
       if (this.section !== section || part === undefined || this.sections.beside(section, step)) continue;
       // A part that cannot be read is reported when the reader turns to it.
-      await this.sections.load(part).catch(() => {});
-      if (this.section === section) this.stage.seat(this.scene(), step);
+      const neighbour = await this.sections.load(part).catch(() => {});
+      if (!neighbour || this.section !== section) continue;
+      findStarts(neighbour, step > 0 ? [0, 1] : [neighbour.pages - 1]);
+      this.stage.seat(this.scene(), step);
     }
   }
 
@@ -120,11 +138,10 @@ export class Pager {
     const { page, place } = this;
     const onLast = page === section.pages - 1;
     const after = { part: section.frames.at(-1)!.part + 1, offset: 0 };
-    const { text } = section.frames.find((frame) => frame.part === place.part)!.index;
     return {
       cause,
       place,
-      text: text.slice(place.offset, place.offset + SNIPPET_LENGTH),
+      text: textAround(section, place).slice(place.offset, place.offset + SNIPPET_LENGTH),
       first: page ? section.startOf(page) : { part: section.frames[0]!.part, offset: 0 },
       next: onLast ? after : section.startOf(page + 1),
       pagesLeft: this.pagesLeft(section, after),

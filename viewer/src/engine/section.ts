@@ -45,6 +45,12 @@ export async function layOutReflowing(frame: Frame, part: BookPart, look: Look, 
   await frame.settle();
   fitToPage(frame.document, vertical);
   const columns = new Columns(frame.document, frame.index, flow, pitch);
+  const { atoms } = frame.index;
+  if (!vertical && columns.pages === 1 && atoms.length === 1 && !atoms[0]!.length) {
+    // A cover or a plate, alone in its part, stands midway down the page.
+    const { top, bottom } = (atoms[0]!.node as Element).getBoundingClientRect();
+    position(frame, inset, Math.max(Math.floor((size.height - top - bottom) / 2), 0), size);
+  }
 
   return {
     frames: [frame],

@@ -1,5 +1,6 @@
-import type { Face, Look, Mark, PagedBook, PartSource, Step } from '../protocol';
+import type { Look, Mark, PagedBook, PartSource, Step } from '../protocol';
 import type { Size } from '../zoom';
+import { Fonts } from './fonts';
 import { Frame } from './frame';
 import { layOutFixed, layOutReflowing, type Section } from './section';
 import { groupParts, showsTwoPages } from './spreads';
@@ -17,11 +18,11 @@ interface Needs {
 
 /** Lays out sections on demand, on a small pool of frames, and keeps those that are near the reader. */
 export class Sections {
+  readonly fonts = new Fonts();
   private entries = new Map<number, Entry>();
   private outdated: Entry[] = [];
   private readonly frames: Frame[] = [];
   private readonly idle: Frame[] = [];
-  private readonly fonts = new Map<string, FontFace[]>();
   private marks: Mark[] = [];
   private layout!: { book: PagedBook; look: Look; size: Size; groups: number[][] };
 
@@ -32,14 +33,6 @@ export class Sections {
     this.layout = { book, look, size, groups: groupParts(book, showsTwoPages(size)) };
     this.outdated.push(...this.entries.values());
     this.entries = new Map();
-  }
-
-  addFace({ family, files }: Face): void {
-    if (this.fonts.has(family)) return;
-    const fonts = files.map(({ url, ...descriptors }) => new FontFace(family, `url(${url})`, descriptors));
-    this.fonts.set(family, fonts);
-    void fonts[0]!.load();
-    for (const frame of this.frames) this.lendFonts(frame);
   }
 
   setMarks(marks: Mark[]): void {
@@ -100,8 +93,9 @@ export class Sections {
     try {
       const sources = await reading;
       // With its main font at hand, a part is laid out once rather than twice.
-      await Promise.allSettled([...this.fonts.values()].map((fonts) => fonts[0]!.loaded));
+      await this.fonts.ready;
       frames.forEach((frame, at) => frame.fill(group[at]!, book.parts[group[at]!]!, sources[at]!));
+      for (const frame of frames) this.fonts.lend(frame.document, frame.index.text);
       const section = book.parts[part]!.fixed
         ? await layOutFixed(frames, book, size)
         : await layOutReflowing(frames[0]!, book.parts[part]!, look, size);
@@ -121,12 +115,7 @@ export class Sections {
   private newFrame(): Frame {
     const frame = new Frame(this.needs.stage);
     this.frames.push(frame);
-    this.lendFonts(frame);
     this.needs.onNewFrame(frame);
     return frame;
-  }
-
-  private lendFonts(frame: Frame): void {
-    for (const font of [...this.fonts.values()].flat()) frame.document.fonts.add(font);
   }
 }
