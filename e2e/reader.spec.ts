@@ -182,5 +182,23 @@ test('a right-to-left book turns the other way, and goes to a print page', async
   await button(page, 'Contents').click();
   await page.getByRole('textbox', { name: 'Print page' }).fill('12');
   await choose(page, 'Go to page');
-  await expect(foot(page)).toContainText('Page [12]');
+  await expect(foot(page)).toContainText('Page 12 ');
+});
+
+test('the text view keeps the place within a paragraph of many pages', async ({ page, region }) => {
+  const body = `<p>${Array.from({ length: 400 }, (_, at) => `<em>Wave ${at} breaks</em> upon the long grey shore. `).join('')}</p>`;
+  await read(page, region, { chapters: [{ title: 'Sea', body }] });
+  const view = async (name: string) => {
+    await button(page, 'Appearance').click();
+    for (const choice of [name, 'Close']) await choose(page, choice);
+  };
+  await foot(page).click();
+  await button(page, 'Search in book').click();
+  await page.getByRole('textbox', { name: 'Word or phrase' }).fill('Wave 250 breaks');
+  await choose(page, /Wave 250/);
+  await expect(part(page).getByText('Wave 250 breaks')).toBeInViewport();
+  await view('Scrolling text');
+  await expect(page.getByText('Wave 253 breaks', { exact: true })).toBeInViewport();
+  await page.getByText('Wave 100 breaks', { exact: true }).evaluate((text) => text.scrollIntoView());
+  await expect(foot(page)).toContainText(/2[1-5]%/);
 });

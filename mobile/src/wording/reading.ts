@@ -13,3 +13,7 @@ export const pagesLeftInChapter = (pages: number): string =>
   pages ? `${counted(pages, 'page')} left in chapter` : 'Last page in chapter';
 
 export const percentOf = (fraction: number): number => Math.floor(fraction * 100);
+
+/** Books label their pages "xii", "[12]", "[Pg 12]" or "p. 12". */
+export const pageNumberOf = (label: string): string =>
+  label.replace(/^\W*(page|pg|p)(?![a-z])|[\s.[\]{}()]/gi, '') || label;

@@ -6,7 +6,7 @@ import { bookmarksShowing, toggleBookmark } from '../../hooks/reader/annotations
 import type { OpenBook } from '../../hooks/reader/useOpenBook';
 import type { Place } from '../../hooks/reader/usePlace';
 import { radius, space, TARGET, themedStyles } from '../../theme';
-import { pagesLeftInChapter, percentOf } from '../../wording/reading';
+import { pageNumberOf, pagesLeftInChapter, percentOf } from '../../wording/reading';
 import { IconButton } from '../kit/Button';
 import { Chip } from '../kit/Chip';
 import { Tap } from '../kit/Tap';
@@ -77,7 +77,11 @@ export function BottomBar({ book: { manifest }, place, controls, onControls }: B
   const rightward: Step = manifest.direction === 'rtl' ? -1 : 1;
   const printPage = manifest.pageList[lastReached(manifest.pageList, spot)];
   const left = showing?.pagesLeft === undefined ? undefined : pagesLeftInChapter(showing.pagesLeft);
-  const progress = [`${percent}%`, printPage && `Page ${printPage.label}`, showing?.atEnd ? 'The end' : left]
+  const progress = [
+    `${percent}%`,
+    printPage && `Page ${pageNumberOf(printPage.label)}`,
+    showing?.atEnd ? 'The end' : left,
+  ]
     .filter(Boolean)
     .join('  ·  ');
 

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { OpenBook } from '../../hooks/reader/useOpenBook';
 import { radius, space, themedStyles } from '../../theme';
-import { percentOf } from '../../wording/reading';
+import { pageNumberOf, percentOf } from '../../wording/reading';
 import { IconButton } from '../kit/Button';
 import { Field } from '../kit/Field';
 import { Tap } from '../kit/Tap';
@@ -16,14 +16,13 @@ const DEEPEST_INDENT = 5;
 /** The list opens with this many rows above the current chapter. */
 const ROWS_ABOVE = 4;
 
-/** Books label their pages "xii", "[12]" or "p. 12". */
-const bare = (label: string): string => label.toLowerCase().replace(/^\s*(page|pg|p)\b|[\s.[\]{}()]/g, '');
+const bare = (label: string): string => pageNumberOf(label).toLowerCase();
 
 function PrintPageField({ pages, onJump }: { pages: PrintPage[]; onJump: (to: Spot) => void }): ReactElement {
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const [missing, setMissing] = useState(false);
-  const range = `${pages[0]!.label} to ${pages.at(-1)!.label}`;
+  const range = `${pageNumberOf(pages[0]!.label)} to ${pageNumberOf(pages.at(-1)!.label)}`;
   const go = (): void => {
     const page = pages.find(({ label }) => bare(label) === bare(typed));
     if (page) onJump(page);
@@ -62,7 +61,9 @@ export function Chapters({ book: { manifest, map }, at, onJump }: Props): ReactE
   const { chapters } = map;
   const current = chapters.indexOf(map.chapterAt(at)!);
   const startOf = (spot: Spot): string =>
-    pageList.length ? (pageList[lastReached(pageList, spot)]?.label ?? '') : `${percentOf(map.fractionOf(spot))}%`;
+    pageList.length
+      ? pageNumberOf(pageList[lastReached(pageList, spot)]?.label ?? '')
+      : `${percentOf(map.fractionOf(spot))}%`;
   return (
     <>
       {pageList.length > 0 && <PrintPageField pages={pageList} onJump={onJump} />}

@@ -52,11 +52,26 @@ export function TextView({ book, at, onShow, onLink, onFail, ref }: Props): Reac
   const margin = READING_TYPE.margins[useReaderSettings((settings) => settings.margins)];
   const scroller = useRef<ScrollView>(null);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
-  /** The block that holds the place is kept at the top until the reader scrolls away from it. */
-  const now = useRef({ block: 0, y: 0, end: 0 });
+  /** The place is kept at the top until the reader scrolls away from it. */
+  const now = useRef({ block: 0, offset: 0, y: 0, end: 0 });
+
+  /** Native text does not tell where its lines are, so a long block is taken as even stretches of half a screen. */
+  const stretchesOf = (block: number): { count: number; chars: number; height: number } => {
+    const height = (tops[block + 1] ?? now.current.end) - (tops[block] ?? 0);
+    const chars = (blocks[block + 1]?.offset ?? text.length) - blocks[block]!.offset;
+    const count = frame.height ? Math.max(Math.floor((2 * height) / frame.height), 1) : 1;
+    return { count, chars: Math.max(chars, 1) / count, height: Math.max(height, 1) / count };
+  };
+  const yOfPlace = (): number => {
+    const { block, offset } = now.current;
+    if (!blocks[block]) return 0;
+    const { count, chars, height } = stretchesOf(block);
+    const stretch = Math.min(Math.max(Math.floor((offset - blocks[block].offset) / chars), 0), count - 1);
+    return (tops[block] ?? 0) + stretch * height;
+  };
 
   const report = (place: Spot, cause: Showing['cause']): void => {
-    const { block } = now.current;
+    const { block, y, end } = now.current;
     const following = blocks[block + 1];
     onShow({
       cause,
@@ -64,8 +79,8 @@ export function TextView({ book, at, onShow, onLink, onFail, ref }: Props): Reac
       text: text.slice(place.offset, place.offset + SNIPPET_LENGTH),
       first: { part, offset: block ? blocks[block]!.offset : 0 },
       next: following ? { part, offset: following.offset } : { part: part + 1, offset: 0 },
-      atStart: part === 0 && block === 0,
-      atEnd: part === parts.length - 1 && !following,
+      atStart: part === 0 && block === 0 && yOfPlace() <= (tops[0] ?? 0),
+      atEnd: part === parts.length - 1 && !following && (!end || y + frame.height >= end),
     });
   };
   const scrollTo = (y: number): void => {
@@ -75,11 +90,15 @@ export function TextView({ book, at, onShow, onLink, onFail, ref }: Props): Reac
   const moveTo = (y: number): void => {
     now.current.y = y;
     const block = Math.max(firstPassing(blocks.length, (index) => (tops[index] ?? Infinity) > y + SLACK) - 1, 0);
-    if (block === now.current.block) return;
-    now.current.block = block;
-    report({ part, offset: blocks[block]!.offset }, 'turn');
+    if (!blocks[block]) return;
+    const { count, chars, height } = stretchesOf(block);
+    const stretch = Math.min(Math.max(Math.floor((y + SLACK - (tops[block] ?? 0)) / height), 0), count - 1);
+    if (block === now.current.block && Math.abs((tops[block] ?? 0) + stretch * height - yOfPlace()) < SLACK) return;
+    const offset = blocks[block].offset + Math.ceil(stretch * chars);
+    Object.assign(now.current, { block, offset });
+    report({ part, offset }, 'turn');
   };
-  const pin = (): void => scrollTo(tops[now.current.block] ?? 0);
+  const pin = (): void => scrollTo(yOfPlace());
 
   const arrive = useEffectEvent(() => {
     if (html === null) onFail();
@@ -88,6 +107,7 @@ export function TextView({ book, at, onShow, onLink, onFail, ref }: Props): Reac
       firstPassing(blocks.length, (index) => blocks[index]!.offset > aim.spot.offset) - 1,
       0,
     );
+    now.current.offset = aim.spot.offset;
     pin();
     report({ part, offset: aim.spot.offset, pictures: aim.spot.pictures }, aim.cause);
   });
@@ -119,7 +139,13 @@ export function TextView({ book, at, onShow, onLink, onFail, ref }: Props): Reac
       // Room for the last block to reach the top.
       contentContainerStyle={[column, { paddingHorizontal: margin, paddingBottom: frame.height }]}
     >
-      <View key={html ? part : -1} onLayout={({ nativeEvent }) => (now.current.end = nativeEvent.layout.height)}>
+      <View
+        key={html ? part : -1}
+        onLayout={({ nativeEvent }) => {
+          now.current.end = nativeEvent.layout.height;
+          if (now.current.block === blocks.length - 1) pin();
+        }}
+      >
         <NativeText
           blocks={markup}
           width={Math.min(frame.width, column.maxWidth as number) - 2 * margin}
@@ -127,7 +153,7 @@ export function TextView({ book, at, onShow, onLink, onFail, ref }: Props): Reac
           onLink={onLink}
           onBlockLayout={(block, top) => {
             tops[block] = top;
-            if (block === now.current.block) pin();
+            if (block === now.current.block || block === now.current.block + 1) pin();
           }}
         />
       </View>
