@@ -9,6 +9,8 @@ import { expect, shown, test } from './support/test';
 test('after one visit, a screen never seen opens offline from its link, with its icons', async ({ page }) => {
   await page.goto('/app/');
   await goOffline(page);
+  await page.reload();
+  await expect(shown(page, 'No connection')).toBeVisible();
   await page.goto('/app/settings');
   await expect(shown(page, 'Storage used')).toBeVisible();
   const loadedFonts = () => page.evaluate(() => [...document.fonts].filter(({ status }) => status === 'loaded').length);

@@ -99,8 +99,13 @@ test('going back keeps the query, its order and the place in the list', async ({
     await expect(result(page, 'Tide table 54')).toBeInViewport({ timeout: 500 });
   }).toPass();
   await result(page, 'Tide table 54').click();
-  await expect(page).toHaveURL(/titles/);
+  await expect(button(page, 'Add to purchase request')).toBeVisible();
+  await page.waitForTimeout(1000);
   await page.goBack();
+  await expect(result(page, 'Tide table 54')).toBeInViewport();
+  await tab(page, 'Libraries').click();
+  await expect(shown(page, 'No libraries yet')).toBeVisible();
+  await tab(page, 'Search').click();
   await expect(result(page, 'Tide table 54')).toBeInViewport();
   await expect(box(page)).toHaveValue('tide');
   await expect(button(page, 'Sort: Title')).toBeVisible();

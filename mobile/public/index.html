@@ -20,6 +20,11 @@
       #root {
         display: flex;
       }
+      /* react-native-screens takes a covered screen out of the layout, whereupon its lists lose their place. */
+      #root div[style*='display: none']:has(main) {
+        display: flex !important;
+        pointer-events: none !important;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121212;
