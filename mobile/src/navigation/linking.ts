@@ -1,4 +1,4 @@
-import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { SERVER_URL } from '../device/serverAddress';
@@ -6,8 +6,6 @@ import type { StackParams } from '../routes';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/'), `${SERVER_URL}/app`],
-  // Without its closing slash, Home would be outside the service worker's scope and could not be reloaded offline.
-  getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app$/, '/app/'),
   config: {
     path: Platform.OS === 'web' ? 'app' : undefined,
     initialRouteName: 'Tabs',

@@ -39,6 +39,8 @@ function serveProgram(pages: FastifyInstance, name: string): void {
         () => true,
         () => false,
       ));
+    // The navigator writes Home's address without a closing slash, and that must reload offline too.
+    if (path === 'offline.js') reply.header('service-worker-allowed', `/${name}`);
     return reply.sendFile(isFile ? path : 'index.html', root, REVALIDATED);
   });
 }
