@@ -54,6 +54,10 @@ function findLayout(head: string, columns: Columns): Layout | undefined {
   return best;
 }
 
+/** What a spreadsheet calls the row of sums below a table. */
+export const SUM_LABEL = /^(grand |sub-?)?totals?:?$/i;
+/** The line around a table that was copied from Markdown. */
+const FENCE = /^```\w*$/;
 const KEPT_AS_TEXT = /^="([^"]*)"$/;
 const startsWithSpace = (cell: string): boolean => cell.startsWith(' ');
 
@@ -112,7 +116,8 @@ export async function readCsv<Key extends string>(
     for await (const row of rowsBelow(layout!, head, pieces)) {
       const { cells } = row;
       const repeatsHeader = headers.length > 1 && headers.every((header, place) => header === cells[place]?.trim());
-      if (!row.fault && (repeatsHeader || !filledCells(row))) continue;
+      const isFence = cells.length === 1 && FENCE.test(cells[0]!);
+      if (!row.fault && (repeatsHeader || isFence || !filledCells(row))) continue;
       if (overflows(cells)) {
         row.fault = 'The row has more cells than the header. A cell that holds the separator needs quotes around it.';
       }

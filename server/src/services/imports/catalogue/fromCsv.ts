@@ -8,7 +8,7 @@ import type { Format, Medium } from '@library/domain/formats';
 import { MAX_LENGTHS, MAX_NEW_COPIES } from '@library/domain/schemas/catalogue';
 import { foldText } from '@library/domain/text/fold';
 import { DateTime } from 'luxon';
-import type { CsvRow } from '../../../formats/csv/read';
+import { SUM_LABEL, type CsvRow } from '../../../formats/csv/read';
 import { BLANK_TITLE } from '../../catalogue/fields';
 import type { CatalogueColumn } from './columns';
 import { checked, cleanText, clip, quoted, yearIn, type Entry, type Item } from './entry';
@@ -18,7 +18,6 @@ type Values = Record<CatalogueColumn, string>;
 const MAX_LOANS = 1_000_000;
 /** What people and programs type for "nothing". */
 const NO_VALUE = /^(#?n\/a|null|nan|-+|—|\\N)$/i;
-const SUM_LABEL = /^(grand |sub-?)?totals?:?$/i;
 const SERIES_IN_BRACKETS = / \(([^()#]+?)[,;]? ?# ?([^()]+)\)$/;
 const KINDS: [RegExp, Format, Medium][] = [
   [/^(e ?audio|audio ?book$|audible|digital audio)/, 'audiobook', 'book'],

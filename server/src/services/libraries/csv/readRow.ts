@@ -1,6 +1,7 @@
 import { invalid } from '@library/domain/errors';
 import { ACCESS_FACTS, ACCESS_LABELS } from '@library/domain/libraryFacts';
 import { libraryDraftSchema, libraryFieldsSchema, type LibraryDraft } from '@library/domain/schemas/libraryDraft';
+import { SUM_LABEL } from '../../../formats/csv/read';
 import type { LibraryCells } from './columns';
 import { readHours, type Warn } from './readHours';
 
@@ -63,6 +64,7 @@ function readContact(field: 'email' | 'website', text: string, warn: Warn): stri
 
 /** What a library is once a row has been applied to it. A blank cell leaves what is there. */
 export function applyRow(cells: LibraryCells, flags: [string, string][], held: LibraryDraft, warn: Warn): LibraryDraft {
+  if (SUM_LABEL.test(cells.name)) throw invalid('The row is a total, not a library.');
   const { name, code, area, timeZone, intro, phone, joining, transit } = cells;
   const texts = {
     name: name.replace(/\s+/g, ' '),
